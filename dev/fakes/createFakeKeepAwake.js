@@ -1,0 +1,9 @@
+export function createFakeKeepAwake() {
+  const keepAwake = {
+    isEnabled: false,
+    setKeepAwake(isEnabled) {
+      keepAwake.isEnabled = isEnabled;
+    },
+  };
+  return keepAwake;
+}

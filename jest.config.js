@@ -1,0 +1,68 @@
+const reactNativePreset = require('@react-native/jest-preset/jest-preset');
+
+const SCREEN_TEST_PATHS = [
+  '<rootDir>/test/(common|components|hooks|navigation|services|theme)/',
+  '<rootDir>/test/App',
+];
+
+// These packages publish ES modules, Flow or JSX.
+const UNTRANSPILED_PACKAGES = [
+  'react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  '@gorhom',
+  '@bam.tech',
+  '@dr.pogodin',
+  '@sayem314',
+  'react-error-boundary',
+  'nanoid',
+  'standard-navigation',
+];
+
+const scriptTransform = {
+  '\\.(js|jsx|ts|tsx)$': [
+    'babel-jest',
+    {plugins: [require.resolve('./test/support/jest/transformDynamicImport')]},
+  ],
+};
+
+const sharedConfig = {
+  roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'],
+};
+
+// Without React Native's preset, so these tests start quickly.
+const logicProject = {
+  ...sharedConfig,
+  displayName: 'logic',
+  testEnvironment: 'node',
+  testRegex: '\\.test\\.js$',
+  testPathIgnorePatterns: SCREEN_TEST_PATHS,
+  transform: scriptTransform,
+};
+
+const createScreenProject = platform => ({
+  ...sharedConfig,
+  displayName: platform,
+  preset: '@react-native/jest-preset',
+  haste: {...reactNativePreset.haste, defaultPlatform: platform},
+  resolver: 'react-native-reanimated/jest/resolver',
+  testRegex: SCREEN_TEST_PATHS.map(
+    prefix => `${prefix.replace('<rootDir>', '')}.*\\.test\\.js$`,
+  ),
+  moduleNameMapper: {'\\.svg$': '<rootDir>/test/support/jest/SvgStub.js'},
+  setupFiles: ['<rootDir>/test/support/jest/setUpScreens.js'],
+  setupFilesAfterEnv: ['<rootDir>/test/support/jest/configureScreenTests.js'],
+  transform: scriptTransform,
+  transformIgnorePatterns: [
+    `node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`,
+  ],
+});
+
+module.exports = {
+  projects: [
+    logicProject,
+    createScreenProject('ios'),
+    createScreenProject('android'),
+  ],
+  testTimeout: 60_000,
+};
