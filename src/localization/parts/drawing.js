@@ -1,1 +1,39 @@
-export default {};
+export default {
+  drawing: {
+    opening: 'opening {{length}}',
+    top: 'top {{length}}',
+    side: 'side {{length}}',
+    bottom: 'bottom {{length}}',
+    frameName: 'Drawing of the recommended frame in its opening',
+    setName: 'Drawing of the set',
+    guideName: 'Where to measure',
+    legend: {
+      title: 'Opening symbols',
+      note: 'Seen from inside. The apex of a triangle is at the handle, and its open side is at the hinges. British drawings often use the opposite convention. Lines are dashed only where outward opening was recorded.',
+      hingeLeft: 'Turn, hinges left',
+      hingeRight: 'Turn, hinges right',
+      outward: 'Dashed: opens outward',
+      tilt: 'Tilt',
+      tiltTurn: 'Tilt and turn',
+      sliding: 'Sliding',
+    },
+  },
+  operationPicker: {
+    operation: 'Operation',
+    hingeSide: 'Hinge side, seen from inside',
+    direction: 'Opens',
+    notSpecified: 'Not specified',
+    clearHint: 'Optional. Tap a choice again to clear it.',
+    operations: {
+      turn: 'Turn',
+      tilt: 'Tilt',
+      tiltTurn: 'Tilt and turn',
+      sliding: 'Sliding',
+      fixed: 'Fixed',
+    },
+    hingeSides: {left: 'Hinges left', right: 'Hinges right'},
+    directions: {inward: 'Inward', outward: 'Outward'},
+    hingePhrases: {left: 'hinges left', right: 'hinges right'},
+    directionPhrases: {inward: 'opens inward', outward: 'opens outward'},
+  },
+};
