@@ -1,0 +1,8 @@
+export const CONTEXTS = ['new', 'replacement'];
+export const UNITS = ['mm', 'cm'];
+export const STATUSES = ['draft', 'active', 'closed'];
+export const OPENING_TYPES = ['window', 'door', 'balconyDoor', 'other'];
+export const ELEMENT_KINDS = ['fixed', 'sash', 'door'];
+export const OPERATIONS = ['turn', 'tilt', 'tiltTurn', 'sliding', 'fixed'];
+export const HINGE_SIDES = ['left', 'right'];
+export const DIRECTIONS = ['inward', 'outward'];

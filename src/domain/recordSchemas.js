@@ -1,0 +1,62 @@
+import {z} from 'zod';
+import {STATUSES} from './enums';
+import {LIMITS} from './limits';
+import {
+  createElementList,
+  openingSchema,
+  photoSchema,
+  projectSchema,
+  setElementSchema,
+  windowSetSchema,
+} from './schemas';
+
+// The rules for whole records that come from outside the app: sync and import.
+
+const id = z.uuid();
+const timestamp = z.int().nonnegative();
+
+function createFilePath(directory) {
+  return z.string().regex(new RegExp(`^${directory}/[\\w-]{1,64}\\.\\w{1,8}$`));
+}
+
+export const RECORD_SCHEMAS = {
+  project: projectSchema.extend({
+    id,
+    status: z.enum(STATUSES),
+    isRecovered: z.boolean(),
+    createdAt: timestamp,
+    detailsEditedAt: timestamp,
+    sharedAt: timestamp.nullable(),
+    sharedRevision: z.string().max(LIMITS.shortTextLength).nullable(),
+  }),
+  openingOrder: z.object({projectId: id, openingIds: z.array(id)}),
+  opening: openingSchema.extend({
+    id,
+    projectId: id,
+    sortIndex: z.int().nonnegative(),
+    isRecovered: z.boolean(),
+  }),
+  windowSet: windowSetSchema.extend({
+    id,
+    openingId: id,
+    elements: createElementList(setElementSchema.extend({id})),
+  }),
+  photo: photoSchema.extend({
+    id,
+    openingId: id,
+    filePath: createFilePath('photos'),
+    thumbnailPath: createFilePath('thumbnails'),
+    width: z.int().positive(),
+    height: z.int().positive(),
+    createdAt: timestamp,
+  }),
+  attachment: z.object({
+    id,
+    openingId: id,
+    filePath: createFilePath('attachments'),
+    mime: z.string().regex(/^(application\/pdf|image\/[\w.+-]{1,64})$/),
+    name: z.string().min(1).max(LIMITS.shortTextLength),
+    size: z.int().nonnegative().max(LIMITS.attachmentBytes),
+    createdAt: timestamp,
+  }),
+};
