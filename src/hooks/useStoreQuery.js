@@ -1,0 +1,63 @@
+import {NavigationContext} from '@react-navigation/native';
+import {useCallback, useContext, useEffect, useMemo, useState} from 'react';
+import {useStore} from './useStore';
+
+const LOADING_STATE = {data: undefined, error: null};
+
+/**
+ * Runs `query(store, ...args)`, and again after each write. `query` is a stable
+ * function and `args` are JSON values. When `args` change, `data` keeps the
+ * previous result until the next one arrives.
+ */
+export function useStoreQuery(query, ...args) {
+  const store = useStore();
+  // Undefined outside the navigator, where the query is always kept current.
+  const navigation = useContext(NavigationContext);
+  const [state, setState] = useState(LOADING_STATE);
+  const [reloadCount, setReloadCount] = useState(0);
+  const argsJson = JSON.stringify(args);
+
+  useEffect(() => {
+    let runCount = 0;
+    let isStale = false;
+
+    async function runQuery() {
+      isStale = false;
+      runCount += 1;
+      const runNumber = runCount;
+      const outcome = await query(store, ...JSON.parse(argsJson)).then(
+        data => ({data, error: null}),
+        error => ({error}),
+      );
+      if (runNumber === runCount) {
+        setState(previous => ({...previous, ...outcome}));
+      }
+    }
+
+    // A covered screen waits for focus, so that it does not slow down a reading.
+    function runIfVisible() {
+      if (isStale && (!navigation || navigation.isFocused())) {
+        runQuery();
+      }
+    }
+
+    const unsubscribeFromStore = store.subscribe(() => {
+      isStale = true;
+      runIfVisible();
+    });
+    const unsubscribeFromFocus = navigation?.addListener('focus', runIfVisible);
+    runQuery();
+
+    return () => {
+      runCount += 1;
+      unsubscribeFromStore();
+      unsubscribeFromFocus?.();
+    };
+  }, [store, navigation, query, argsJson, reloadCount]);
+
+  const reload = useCallback(() => setReloadCount(count => count + 1), []);
+  return useMemo(
+    () => ({...state, isLoading: state === LOADING_STATE, reload}),
+    [state, reload],
+  );
+}

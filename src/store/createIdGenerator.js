@@ -1,0 +1,14 @@
+import {NIL, v5 as createNameBasedUuid} from 'uuid';
+
+/**
+ * Resolves to a synchronous UUID generator. Hermes has no `crypto`, so the
+ * randomness is one 128-bit seed from SQLite, hashed with a counter.
+ */
+export async function createIdGenerator(database) {
+  const [{seed}] = await database.query('SELECT hex(randomblob(16)) AS seed');
+  let idCount = 0;
+  return function createId() {
+    idCount += 1;
+    return createNameBasedUuid(`${seed}/${idCount}`, NIL);
+  };
+}

@@ -1,0 +1,41 @@
+import {resolvePath} from './paths';
+import {removeIfPresent} from './removeIfPresent';
+
+// A file that no row refers to is listed in pendingFileRemovals until it is
+// gone, so that the next start-up finishes what a crash interrupted.
+
+export function createScheduleStatement(paths) {
+  return {
+    sql: 'INSERT OR IGNORE INTO pendingFileRemovals SELECT value FROM json_each(?)',
+    params: [JSON.stringify(paths)],
+  };
+}
+
+export function createUnscheduleStatement(paths) {
+  return {
+    sql: 'DELETE FROM pendingFileRemovals WHERE path IN (SELECT value FROM json_each(?))',
+    params: [JSON.stringify(paths)],
+  };
+}
+
+/** Removes the scheduled files `paths`. Never rejects. */
+export async function removeScheduledFiles({database, fileSystem}, paths) {
+  const removedPaths = [];
+  // A path whose removal fails stays scheduled, and start-up retries it.
+  for (const path of paths) {
+    await removeIfPresent(fileSystem, resolvePath(fileSystem, path)).then(
+      () => removedPaths.push(path),
+      () => {},
+    );
+  }
+  if (removedPaths.length > 0) {
+    await database
+      .executeBatch([createUnscheduleStatement(removedPaths)])
+      .catch(() => {});
+  }
+}
+
+export async function listScheduledFiles(database) {
+  const rows = await database.query('SELECT path FROM pendingFileRemovals');
+  return rows.map(row => row.path);
+}

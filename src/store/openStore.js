@@ -1,0 +1,81 @@
+import pLimit from 'p-limit';
+import {createIdGenerator} from './createIdGenerator';
+import {
+  createScheduleStatement,
+  createUnscheduleStatement,
+  listScheduledFiles,
+  removeScheduledFiles,
+} from './files/pendingRemovals';
+import {runMigrations} from './migrations/runMigrations';
+import {createChangeStatements} from './records/createChangeStatements';
+
+/** Opens and migrates the database, and resolves to the store. */
+export async function openStore(services) {
+  const {database, fileSystem, clock} = services;
+  await database.open();
+  await runMigrations(database);
+  await removeScheduledFiles(services, await listScheduledFiles(database));
+  const [device] = await database.query('SELECT id FROM device');
+
+  const runExclusively = pLimit(1);
+  const subscribers = new Set();
+
+  async function commitChangeSet({
+    changes = [],
+    statements = [],
+    addedFiles = [],
+    removedFiles = [],
+  }) {
+    const batch = [
+      ...(await createChangeStatements(store, changes)),
+      ...statements,
+    ];
+    if (addedFiles.length > 0) {
+      batch.push(createUnscheduleStatement(addedFiles));
+    }
+    if (removedFiles.length > 0) {
+      batch.push(createScheduleStatement(removedFiles));
+    }
+    if (batch.length === 0) {
+      return;
+    }
+    await database.executeBatch(batch);
+    subscribers.forEach(subscriber => subscriber(changes));
+    await removeScheduledFiles(services, removedFiles);
+  }
+
+  const store = {
+    fileSystem,
+    clock,
+    deviceId: device.id,
+    createId: await createIdGenerator(database),
+    query: (sql, params) => database.query(sql, params),
+
+    /**
+     * The only write path. `getChangeSet` may read, with no other write in
+     * between, and returns `{changes, statements, addedFiles, removedFiles,
+     * result}`, each optional. The set is committed in one transaction, the
+     * subscribers are notified, and the promise resolves to `result`.
+     */
+    writeChanges: getChangeSet =>
+      runExclusively(async () => {
+        const changeSet = await getChangeSet();
+        await commitChangeSet(changeSet);
+        return changeSet.result;
+      }),
+
+    /** Runs `read` with no write in between its queries. */
+    readConsistently: read => runExclusively(read),
+
+    /** Removes scheduled files whose rows were never committed. */
+    discardFiles: paths =>
+      runExclusively(() => removeScheduledFiles(services, paths)),
+
+    /** Calls `subscriber(changes)` after each write. Returns the unsubscriber. */
+    subscribe(subscriber) {
+      subscribers.add(subscriber);
+      return () => subscribers.delete(subscriber);
+    },
+  };
+  return store;
+}

@@ -1,0 +1,56 @@
+import {openingOrderTable} from '../openingOrders/table';
+import {getEditableProject} from '../projects/queries';
+import {requireRecord} from '../requireRecord';
+import {openingTable} from './table';
+
+/** Sorts `openings` by the stored order. Those that it lacks come last. */
+async function applyStoredOrder(store, projectId, openings) {
+  const [order] = await openingOrderTable.selectRecords(
+    store,
+    'WHERE projectId = ?',
+    [projectId],
+  );
+  if (!order) {
+    return openings;
+  }
+  const indexById = new Map(order.openingIds.map((id, index) => [id, index]));
+  const getIndex = opening => indexById.get(opening.id) ?? indexById.size;
+  return openings.sort((first, second) => getIndex(first) - getIndex(second));
+}
+
+export async function listOpenings(store, projectId) {
+  const openings = await openingTable.selectRecords(
+    store,
+    'WHERE projectId = ? ORDER BY sortIndex, id',
+    [projectId],
+  );
+  return applyStoredOrder(store, projectId, openings);
+}
+
+/** Returns `{id, label, room, floor}` for each opening, in order. */
+export async function listOpeningLabels(store, projectId) {
+  const rows = await store.query(
+    `SELECT id, label, room, floor FROM openings
+     WHERE projectId = ? ORDER BY sortIndex, id`,
+    [projectId],
+  );
+  return applyStoredOrder(store, projectId, rows);
+}
+
+export async function getOpening(store, openingId) {
+  const [opening] = await openingTable.selectRecords(store, 'WHERE id = ?', [
+    openingId,
+  ]);
+  return opening ?? null;
+}
+
+/** Returns the opening, or throws if it is missing or its project is Closed. */
+export async function getEditableOpening(store, openingId) {
+  const opening = requireRecord(
+    await getOpening(store, openingId),
+    'opening',
+    openingId,
+  );
+  await getEditableProject(store, opening.projectId);
+  return opening;
+}

@@ -1,0 +1,22 @@
+import {SIZE_RULE_FIELDS} from 'domain/sizeRules';
+import {defineTable} from '../defineTable';
+
+export const projectTable = defineTable({
+  name: 'projects',
+  columns: [
+    'name',
+    'client',
+    'site',
+    'notes',
+    'context',
+    'units',
+    'status',
+    ...SIZE_RULE_FIELDS,
+    'createdAt',
+    'detailsEditedAt',
+    'updatedAt',
+    'sharedAt',
+    'sharedRevision',
+  ],
+  booleanColumns: ['isRecovered'],
+});
