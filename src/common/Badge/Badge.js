@@ -1,0 +1,26 @@
+import {View} from 'react-native';
+import {Icon} from 'common/Icon/Icon';
+import {Label} from 'common/Text/Text';
+import {useTheme} from 'theme/useTheme';
+import {styles} from './styles';
+
+/** `accessibleName` replaces a label that needs its icon, such as "2" for "2 warnings". */
+export function Badge({label, tone = 'neutral', icon, accessibleName, style}) {
+  const {colors} = useTheme();
+  const color = `${tone}Text`;
+  const namedProps = accessibleName && {
+    accessible: true,
+    role: 'img',
+    'aria-label': accessibleName,
+  };
+  return (
+    <View
+      {...namedProps}
+      style={[styles.badge, {backgroundColor: colors[`${tone}Tint`]}, style]}>
+      {icon && <Icon name={icon} size={14} color={color} />}
+      <Label color={color} numberOfLines={1} style={styles.label}>
+        {label}
+      </Label>
+    </View>
+  );
+}

@@ -1,0 +1,14 @@
+import {useTranslation} from 'react-i18next';
+import {STATUS_TONES} from 'theme/tones';
+import {Badge} from './Badge';
+
+export function StatusBadge({status, style}) {
+  const {t} = useTranslation();
+  return (
+    <Badge
+      label={t(`status.${status}`)}
+      tone={STATUS_TONES[status]}
+      style={style}
+    />
+  );
+}

@@ -1,0 +1,71 @@
+import {View} from 'react-native';
+import {Button} from 'common/Button/Button';
+import {Icon} from 'common/Icon/Icon';
+import {Caption, ControlText} from 'common/Text/Text';
+import {Touchable} from 'common/Touchable/Touchable';
+import {useAnnouncement} from 'hooks/useAnnouncement';
+import {useTheme} from 'theme/useTheme';
+import {styles} from './styles';
+
+const TONE_ICONS = {
+  accent: 'info',
+  success: 'check',
+  warning: 'triangle-alert',
+  error: 'circle-alert',
+  info: 'info',
+  neutral: 'info',
+};
+
+/** Takes either `onPress` for the whole notice or `actionLabel` with `onAction`. */
+export function Notice({
+  tone = 'info',
+  icon = TONE_ICONS[tone],
+  title,
+  detail,
+  actionLabel,
+  onAction,
+  onPress,
+  isAnnounced = true,
+  style,
+}) {
+  const {colors} = useTheme();
+  useAnnouncement(
+    isAnnounced ? [title, detail].filter(Boolean).join('\n') : null,
+  );
+
+  const color = `${tone}Text`;
+  const Container = onPress ? Touchable : View;
+  const containerProps = onPress
+    ? {onPress}
+    : {role: tone === 'error' ? 'alert' : 'status'};
+  return (
+    <Container
+      {...containerProps}
+      style={[styles.notice, {backgroundColor: colors[`${tone}Tint`]}, style]}>
+      <Icon name={icon} color={color} />
+      <View style={styles.content}>
+        {Boolean(title) && (
+          <ControlText color={color} style={styles.title}>
+            {title}
+          </ControlText>
+        )}
+        {Boolean(detail) && <Caption color={color}>{detail}</Caption>}
+        {Boolean(actionLabel) && (
+          <Button
+            isCompact
+            variant="text"
+            color={color}
+            label={actionLabel}
+            onPress={onAction}
+            style={[styles.action, {borderColor: colors[color]}]}
+          />
+        )}
+      </View>
+      {onPress && (
+        <View style={styles.chevron}>
+          <Icon name="chevron-right" color={color} />
+        </View>
+      )}
+    </Container>
+  );
+}

@@ -1,0 +1,18 @@
+import {useTranslation} from 'react-i18next';
+import {ActivityIndicator, View} from 'react-native';
+import {useTheme} from 'theme/useTheme';
+import {styles} from './styles';
+
+export function LoadingState() {
+  const {t} = useTranslation();
+  const {colors} = useTheme();
+  return (
+    <View style={styles.loading}>
+      <ActivityIndicator
+        aria-label={t('common.loading')}
+        size="large"
+        color={colors.accent}
+      />
+    </View>
+  );
+}

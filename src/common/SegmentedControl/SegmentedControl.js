@@ -1,0 +1,38 @@
+import {View} from 'react-native';
+import {ControlText} from 'common/Text/Text';
+import {Touchable} from 'common/Touchable/Touchable';
+import {useStyles} from './styles';
+
+export function SegmentedControl({
+  label,
+  options,
+  value,
+  onChange,
+  isDisabled,
+  style,
+}) {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
+      {options.map(option => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={String(option.value)}
+            role="radio"
+            aria-checked={isSelected}
+            aria-label={option.accessibleName}
+            isDisabled={isDisabled || option.isDisabled}
+            onPress={isSelected ? undefined : () => onChange(option.value)}
+            style={[styles.segment, isSelected && styles.selected]}>
+            <ControlText
+              color={isSelected ? 'text' : 'textMuted'}
+              style={[styles.label, isSelected && styles.selectedLabel]}>
+              {option.label}
+            </ControlText>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}

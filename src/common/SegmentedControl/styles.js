@@ -1,0 +1,29 @@
+import {createThemedStyles} from 'theme/createThemedStyles';
+
+export const useStyles = createThemedStyles(
+  ({colors, fonts, radii, sizes, spacing}) => ({
+    track: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      padding: spacing.xxs,
+      backgroundColor: colors.surfaceMuted,
+      borderRadius: radii.input + spacing.xxs,
+    },
+    // Segments keep their label's width, so a long translation wraps the row
+    // instead of breaking a word.
+    segment: {
+      flexGrow: 1,
+      minWidth: '25%',
+      minHeight: sizes.touchTarget,
+      justifyContent: 'center',
+      paddingHorizontal: spacing.sm,
+      borderRadius: radii.input,
+    },
+    selected: {
+      backgroundColor: colors.surface,
+      boxShadow: `0 1px 3px ${colors.shadow}`,
+    },
+    label: {textAlign: 'center'},
+    selectedLabel: {fontFamily: fonts.semiBold},
+  }),
+);
