@@ -29,20 +29,17 @@ export function AppNavigator() {
     <View style={styles.layout}>
       {isTablet && <Rail />}
       <View style={styles.workArea}>
-        <Stack.Navigator
-          screenOptions={{
-            headerShown: false,
-            animation: isMotionReduced ? 'none' : 'default',
-          }}
-          screenLayout={({children}) => (
-            <SafeAreaInsetsContext value={stackInsets}>
-              {children}
-            </SafeAreaInsetsContext>
-          )}>
-          {Object.entries(SCREENS).map(([name, component]) => (
-            <Stack.Screen key={name} name={name} component={component} />
-          ))}
-        </Stack.Navigator>
+        <SafeAreaInsetsContext value={stackInsets}>
+          <Stack.Navigator
+            screenOptions={{
+              headerShown: false,
+              animation: isMotionReduced ? 'none' : 'default',
+            }}>
+            {Object.entries(SCREENS).map(([name, component]) => (
+              <Stack.Screen key={name} name={name} component={component} />
+            ))}
+          </Stack.Navigator>
+        </SafeAreaInsetsContext>
       </View>
     </View>
   );

@@ -6,7 +6,7 @@ export function StatusBadge({status, style}) {
   const {t} = useTranslation();
   return (
     <Badge
-      label={t(`status.${status}`)}
+      label={t(`statuses.${status}`)}
       tone={STATUS_TONES[status]}
       style={style}
     />

@@ -45,7 +45,7 @@ export default {
     failedTitle: 'Your projects could not be opened',
     failedMessage:
       'Nothing has been deleted. Check that the device has free storage, then try again. Do not uninstall Mullion: that would remove your projects.',
-    details: 'Technical details',
+    technicalDetails: 'Technical details: {{details}}',
   },
   recovery: {
     title: 'Something went wrong',

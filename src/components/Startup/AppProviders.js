@@ -1,0 +1,34 @@
+import {ErrorBoundary} from 'react-error-boundary';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {KeyboardProvider} from 'react-native-keyboard-controller';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
+import {ToastHost} from 'common/Toast/ToastHost';
+import {ServicesContext} from 'hooks/useServices';
+import {ThemeProvider} from 'theme/ThemeProvider';
+import {RecoveryScreen} from './RecoveryScreen';
+import {StartupGate} from './StartupGate';
+
+/** Everything that a screen needs apart from navigation. */
+export function AppProviders({services, children}) {
+  return (
+    <ServicesContext value={services}>
+      <GestureHandlerRootView>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+          <KeyboardProvider>
+            <ThemeProvider>
+              <StartupGate>
+                <ErrorBoundary FallbackComponent={RecoveryScreen}>
+                  {children}
+                </ErrorBoundary>
+              </StartupGate>
+              <ToastHost />
+            </ThemeProvider>
+          </KeyboardProvider>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </ServicesContext>
+  );
+}

@@ -1,0 +1,31 @@
+import {useEffect, useMemo} from 'react';
+import {AppState} from 'react-native';
+import {showErrorToast} from 'common/Toast/showToast';
+import {useServices} from 'hooks/useServices';
+import {SettingsContext} from 'hooks/useSettings';
+import {useStoreQuery} from 'hooks/useStoreQuery';
+import {setLanguage} from 'localization/i18n';
+import {resolveLanguage} from 'localization/languages';
+import {getSettings} from 'store/settings/queries';
+
+export function SettingsProvider({initialSettings, children}) {
+  const {locale} = useServices();
+  const {data = initialSettings} = useStoreQuery(getSettings);
+  // Every write reruns the query. Consumers re-render only when a value differs.
+  const settingsJson = JSON.stringify(data);
+  const settings = useMemo(() => JSON.parse(settingsJson), [settingsJson]);
+
+  useEffect(() => {
+    function applyLanguage() {
+      setLanguage(resolveLanguage(settings.language, locale)).catch(
+        showErrorToast,
+      );
+    }
+    applyLanguage();
+    // The device's language has no change event, but it changes outside the app.
+    const subscription = AppState.addEventListener('change', applyLanguage);
+    return () => subscription.remove();
+  }, [settings.language, locale]);
+
+  return <SettingsContext value={settings}>{children}</SettingsContext>;
+}
