@@ -8,57 +8,62 @@ function createStroke(stroke, strokeWidth, overrides) {
  * SVG presentation attributes for each shape role. Roles differ in weight or
  * dashes as well as in colour, so a black and white print loses nothing.
  *
- * @param palette See theme/drawingPalettes.
+ * @param palette A theme's colours, or PRINT_PALETTE.
  */
 export function createRoleStyles(palette) {
-  const {ink, muted, surface, glass, accent, accentTint} = palette;
+  const {frameLine, frameFill, dimension, glass, accent, accentTint} = palette;
   const rounded = {strokeLinecap: 'round', strokeLinejoin: 'round'};
   const dashed = {strokeDasharray: DASHES};
   return {
-    frame: createStroke(ink, 1.5, {fill: surface}),
-    pane: createStroke(ink, 0.75, {fill: glass}),
+    frame: createStroke(frameLine, 1.5, {fill: frameFill}),
+    pane: createStroke(frameLine, 0.75, {fill: glass}),
     selectedFrame: createStroke(accent, 2, {fill: accentTint}),
     selectedPane: createStroke(accent, 0.75, {fill: glass}),
-    placeholder: createStroke(muted, 1.25, {fill: surface, ...dashed}),
+    placeholder: createStroke(dimension, 1.25, {fill: frameFill, ...dashed}),
     selectedPlaceholder: createStroke(accent, 1.5, {
       fill: accentTint,
       ...dashed,
     }),
     paneMask: {fill: glass},
-    symbol: createStroke(ink, 0.75, {strokeLinejoin: 'round'}),
-    outwardSymbol: createStroke(ink, 0.75, {
+    symbol: createStroke(frameLine, 0.75, {strokeLinejoin: 'round'}),
+    outwardSymbol: createStroke(frameLine, 0.75, {
       strokeLinejoin: 'round',
       ...dashed,
     }),
-    outline: createStroke(muted, 1, dashed),
-    clearance: createStroke(muted, 1, {fill: accentTint, ...dashed}),
-    dimension: createStroke(muted, 1),
-    leader: createStroke(muted, 0.5),
+    outline: createStroke(dimension, 1, dashed),
+    clearance: createStroke(dimension, 1, {
+      fill: palette.clearanceTint,
+      ...dashed,
+    }),
+    dimension: createStroke(dimension, 1),
+    leader: createStroke(dimension, 0.5),
 
-    hatching: createStroke(muted, 0.6),
-    hole: createStroke(ink, 1.5, {fill: glass}),
-    wallEdge: createStroke(ink, 1.5),
-    measuringLine: createStroke(muted, 0.9),
-    diagonalLine: createStroke(muted, 0.6, {strokeDasharray: '2 3'}),
-    warnedLine: createStroke(palette.warning, 2),
+    hatching: createStroke(palette.hatch, 0.8),
+    hole: createStroke(frameLine, 1.5, {fill: glass}),
+    wallEdge: createStroke(frameLine, 1.5),
+    measuringLine: createStroke(dimension, 0.9),
+    diagonalLine: createStroke(dimension, 0.6, {strokeDasharray: '2 3'}),
+    warnedLine: createStroke(palette.warningLine, 2),
     laser: createStroke(accent, 2.5, rounded),
     laserDot: {fill: accent},
 
-    photoCasing: createStroke(palette.photoDark, 5, rounded),
-    photoLine: createStroke(palette.photoLight, 2.25, rounded),
-    thinPhotoCasing: createStroke(palette.photoDark, 2.5, rounded),
-    thinPhotoLine: createStroke(palette.photoLight, 1, rounded),
-    photoTag: createStroke(palette.photoLight, 0.75, {fill: palette.photoDark}),
-    selectedPhotoTag: createStroke(palette.photoLight, 1.5, {
-      fill: palette.photoSelection,
+    photoCasing: createStroke(palette.surfaceInverse, 5, rounded),
+    photoLine: createStroke(palette.textOnFill, 2.25, rounded),
+    thinPhotoCasing: createStroke(palette.surfaceInverse, 2.5, rounded),
+    thinPhotoLine: createStroke(palette.textOnFill, 1, rounded),
+    photoTag: createStroke(palette.textOnFill, 0.75, {
+      fill: palette.surfaceInverse,
     }),
-    photoHandle: createStroke(palette.photoLight, 2.5, {
-      fill: palette.photoSelection,
+    selectedPhotoTag: createStroke(palette.textOnFill, 1.5, {
+      fill: palette.accentFill,
+    }),
+    photoHandle: createStroke(palette.textOnFill, 2.5, {
+      fill: palette.accentFill,
     }),
 
-    label: {fill: muted, fontWeight: 500},
+    label: {fill: dimension, fontWeight: 500},
     accentLabel: {fill: palette.accentText, fontWeight: 600},
-    sizeLabel: {fill: ink, fontWeight: 600},
-    photoLabel: {fill: palette.photoLight, fontWeight: 600},
+    sizeLabel: {fill: frameLine, fontWeight: 600},
+    photoLabel: {fill: palette.textOnFill, fontWeight: 600},
   };
 }
