@@ -1,0 +1,3 @@
+export const clock = {
+  getTime: () => Date.now(),
+};
