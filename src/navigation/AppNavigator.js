@@ -35,8 +35,12 @@ export function AppNavigator() {
               headerShown: false,
               animation: isMotionReduced ? 'none' : 'default',
             }}>
-            {Object.entries(SCREENS).map(([name, component]) => (
-              <Stack.Screen key={name} name={name} component={component} />
+            {Object.entries(SCREENS).map(([name, getComponent]) => (
+              <Stack.Screen
+                key={name}
+                name={name}
+                getComponent={getComponent}
+              />
             ))}
           </Stack.Navigator>
         </SafeAreaInsetsContext>

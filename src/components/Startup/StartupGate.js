@@ -1,7 +1,9 @@
 import {useCallback, useEffect, useState} from 'react';
+import {removeOldExports} from 'exports/removeOldExports';
 import {PreferencesContext} from 'hooks/usePreference';
 import {useServices} from 'hooks/useServices';
 import {StoreContext} from 'hooks/useStore';
+import {removeOldTemporaryFiles} from 'store/files/removeOldTemporaryFiles';
 import {LaunchScreen} from './LaunchScreen';
 import {SettingsProvider} from './SettingsProvider';
 import {startApp} from './startApp';
@@ -24,6 +26,14 @@ export function StartupGate({children}) {
   useEffect(() => {
     attemptStartup();
   }, [attemptStartup]);
+
+  // After the first screen has rendered, so that clean-up does not delay it.
+  useEffect(() => {
+    if (session) {
+      removeOldExports(services);
+      removeOldTemporaryFiles(services);
+    }
+  }, [session, services]);
 
   if (error) {
     return <StartupFailureScreen error={error} onRetry={attemptStartup} />;

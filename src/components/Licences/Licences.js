@@ -1,0 +1,44 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+// Written by scripts/generateLicences.mjs.
+import licences from 'assets/licences.json';
+import {BottomSheet} from 'common/BottomSheet/BottomSheet';
+import {FormScrollView} from 'common/FormScrollView/FormScrollView';
+import {Header} from 'common/Header/Header';
+import {ListGroup} from 'common/List/ListGroup';
+import {ListRow} from 'common/List/ListRow';
+import {Screen} from 'common/Screen/Screen';
+import {Body, Caption} from 'common/Text/Text';
+
+export function Licences() {
+  const {t} = useTranslation();
+  const [openEntry, setOpenEntry] = useState(null);
+
+  return (
+    <Screen>
+      <Header title={t('licences.title')} />
+      <FormScrollView hasBottomInset>
+        <Body color="textMuted">{t('licences.introduction')}</Body>
+        <ListGroup>
+          {licences.map(entry => (
+            <ListRow
+              key={entry.name}
+              title={entry.name}
+              detail={entry.licence}
+              onPress={() => setOpenEntry(entry)}
+            />
+          ))}
+        </ListGroup>
+      </FormScrollView>
+      <BottomSheet
+        isVisible={openEntry !== null}
+        title={openEntry?.name}
+        subtitle={openEntry?.licence}
+        onClose={() => setOpenEntry(null)}>
+        <Caption selectable color="text">
+          {openEntry?.text ?? t('licences.noText')}
+        </Caption>
+      </BottomSheet>
+    </Screen>
+  );
+}

@@ -1,0 +1,12 @@
+import {View} from 'react-native';
+import {SectionHeader} from 'common/SectionHeader/SectionHeader';
+import {styles} from './styles';
+
+export function Section({title, detail, children}) {
+  return (
+    <View style={styles.section}>
+      <SectionHeader title={title} detail={detail} />
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,23 @@
+import {StyleSheet} from 'react-native';
+import {spacing} from 'theme/metrics';
+
+export const styles = StyleSheet.create({
+  section: {gap: spacing.xs},
+  flexible: {flex: 1},
+  fieldRow: {flexDirection: 'row', gap: spacing.sm},
+  sizeRulesFooter: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  version: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    marginTop: spacing.md,
+    paddingHorizontal: spacing.xs,
+  },
+  privacyTopic: {flexDirection: 'row', gap: spacing.md},
+});
