@@ -1,0 +1,87 @@
+import {memo} from 'react';
+import {Pressable, View} from 'react-native';
+import {Footnote} from 'common/Text/Text';
+import {useLengthFormat} from 'hooks/useLengthFormat';
+import {useTheme} from 'theme/useTheme';
+import {MeterTextInput} from './MeterTextInput';
+import {useStyles} from './styles';
+import {useReadingState} from './useReadingController';
+
+const EMPTY_VALUE = '—';
+const LABEL_COLORS = {
+  active: 'accentText',
+  warning: 'warningText',
+  error: 'errorText',
+};
+
+/**
+ * One value, entered with the meter or the keypad. `tone` is 'warning' or
+ * 'error', and `tag` is a short note beside the label, such as "min".
+ */
+export const ReadingField = memo(function ReadingField({
+  controller,
+  field,
+  label,
+  accessibleName = label,
+  valueMm = null,
+  units = 'mm',
+  tone,
+  tag,
+  isReadOnly = false,
+  style,
+}) {
+  const styles = useStyles();
+  const {colors} = useTheme();
+  const {formatLength} = useLengthFormat(units);
+  // Null while another field is active, so that only this one re-renders.
+  const keypadText = useReadingState(controller, state =>
+    state.activeField === field ? state.keypadText : null,
+  );
+  const isActive = keypadText !== null;
+  const appearance = isActive ? 'active' : tone;
+
+  const storedText = valueMm === null ? '' : formatLength(valueMm);
+  const shownText = keypadText || storedText;
+  const isStrong = Boolean(isActive ? keypadText : storedText);
+
+  return (
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      disabled={isReadOnly}
+      onPress={() => controller.focusField(field)}
+      style={[styles.field, styles[appearance], style]}>
+      <View aria-hidden style={styles.fieldHeader}>
+        <Footnote
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.3}
+          color={LABEL_COLORS[appearance]}
+          style={styles.fieldLabel}>
+          {label}
+        </Footnote>
+        {Boolean(tag) && (
+          <Footnote
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.3}
+            color="infoText"
+            style={styles.fieldTag}>
+            {tag}
+          </Footnote>
+        )}
+      </View>
+      <MeterTextInput
+        controller={controller}
+        field={field}
+        aria-label={accessibleName}
+        accessibilityHint={tag}
+        readOnly={isReadOnly}
+        placeholder={shownText || (isActive ? '' : EMPTY_VALUE)}
+        placeholderTextColor={isStrong ? colors.text : colors.textMuted}
+        caretHidden={Boolean(shownText)}
+        selectionColor={colors.accent}
+        maxFontSizeMultiplier={1.3}
+        style={styles.input}
+      />
+    </Pressable>
+  );
+});

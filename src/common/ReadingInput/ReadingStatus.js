@@ -1,0 +1,41 @@
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Caption} from 'common/Text/Text';
+import {useAnnouncement} from 'hooks/useAnnouncement';
+import {useLengthFormat} from 'hooks/useLengthFormat';
+import {describeReadingStatus} from './describeReadingStatus';
+import {StatusAction} from './StatusAction';
+import {useStyles} from './styles';
+import {useActiveField, useReadingState} from './useReadingController';
+
+/** The value that pending text will store, or what happened to the last reading. */
+export function ReadingStatus({controller}) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const lengthFormat = useLengthFormat(controller.getOptions().units);
+  const activeField = useActiveField(controller);
+  useReadingState(controller, state => state);
+
+  const status = describeReadingStatus(t, {
+    controller,
+    activeField,
+    lengthFormat,
+  });
+  useAnnouncement(status?.isPreview ? null : status?.text);
+  if (!status) {
+    return null;
+  }
+  const isError = status.color === 'errorText';
+  return (
+    <View style={[styles.status, isError && styles.errorStatus]}>
+      <Caption
+        color={status.color}
+        numberOfLines={3}
+        maxFontSizeMultiplier={1.3}
+        style={styles.statusText}>
+        {status.text}
+      </Caption>
+      <StatusAction controller={controller} />
+    </View>
+  );
+}

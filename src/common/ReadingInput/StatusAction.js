@@ -1,0 +1,40 @@
+import {useNavigation} from '@react-navigation/native';
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button} from 'common/Button/Button';
+import {ROUTES} from 'navigation/routes';
+import {useReadingState} from './useReadingController';
+
+const REFUSAL_COUNT_FOR_HELP = 2;
+
+function selectAction({message, refusalCount, history}) {
+  if (message?.centimetreValueMm) {
+    return 'readAsCentimetres';
+  }
+  if (message?.type === 'refused' && refusalCount >= REFUSAL_COUNT_FOR_HELP) {
+    return 'help';
+  }
+  return history.length > 0 ? 'undo' : null;
+}
+
+/** The one button beside the status text. */
+export const StatusAction = memo(function StatusAction({controller}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const action = useReadingState(controller, selectAction);
+  if (!action) {
+    return null;
+  }
+  const buttonProps = {
+    readAsCentimetres: {
+      label: t('readingInput.readAsCentimetres'),
+      onPress: controller.readAsCentimetres,
+    },
+    help: {
+      label: t('readingInput.help'),
+      onPress: () => navigation.navigate(ROUTES.LaserHelp),
+    },
+    undo: {label: t('common.undo'), icon: 'undo-2', onPress: controller.undo},
+  }[action];
+  return <Button isCompact variant="text" {...buttonProps} />;
+});

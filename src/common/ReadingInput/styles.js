@@ -1,0 +1,96 @@
+import {createThemedStyles} from 'theme/createThemedStyles';
+
+const KEY_GAP = 5;
+const KEYPAD_PADDING = 6;
+
+export const useStyles = createThemedStyles(
+  ({colors, fonts, radii, sizes, spacing, typography}) => ({
+    viewport: {flex: 1},
+
+    field: {
+      flex: 1,
+      minWidth: 0,
+      paddingTop: spacing.xs,
+      paddingBottom: spacing.xxs,
+      paddingHorizontal: spacing.sm,
+      borderWidth: 1,
+      borderColor: colors.border,
+      borderRadius: radii.input,
+      backgroundColor: colors.surface,
+    },
+    active: {
+      borderColor: colors.accent,
+      backgroundColor: colors.accentTint,
+      boxShadow: `inset 0 0 0 1px ${colors.accent}`,
+    },
+    warning: {
+      borderColor: colors.warningBorder,
+      backgroundColor: colors.warningTint,
+    },
+    error: {borderColor: colors.errorText, backgroundColor: colors.errorTint},
+    fieldHeader: {
+      flexDirection: 'row',
+      justifyContent: 'space-between',
+      gap: spacing.xxs,
+    },
+    fieldLabel: {flexShrink: 1},
+    fieldTag: {fontFamily: fonts.semiBold},
+    input: {
+      width: '100%',
+      minHeight: typography.reading.lineHeight,
+      padding: 0,
+      color: colors.text,
+      fontFamily: typography.reading.fontFamily,
+      fontSize: typography.reading.fontSize,
+      includeFontPadding: false,
+    },
+    sink: {
+      position: 'absolute',
+      bottom: spacing.md,
+      width: 1,
+      height: 1,
+      padding: 0,
+      opacity: 0,
+    },
+
+    dock: {backgroundColor: colors.keypadBackground},
+    status: {
+      minHeight: sizes.touchTarget,
+      flexDirection: 'row',
+      alignItems: 'center',
+      paddingLeft: spacing.lg,
+      paddingRight: spacing.sm,
+    },
+    errorStatus: {backgroundColor: colors.errorTint},
+    statusText: {flex: 1, fontFamily: fonts.medium},
+
+    keypad: {
+      height: 4 * 48 + 3 * KEY_GAP + KEYPAD_PADDING,
+      flexDirection: 'row',
+      gap: KEY_GAP,
+      paddingHorizontal: KEYPAD_PADDING,
+      paddingBottom: KEYPAD_PADDING,
+    },
+    compactKeypad: {
+      height: 4 * sizes.touchTarget + 3 * KEY_GAP + KEYPAD_PADDING,
+    },
+    digitBlock: {flex: 3.1, gap: KEY_GAP},
+    keyRow: {flex: 1, flexDirection: 'row', gap: KEY_GAP},
+    keyColumn: {flex: 1, gap: KEY_GAP},
+    key: {
+      flex: 1,
+      alignItems: 'center',
+      justifyContent: 'center',
+      borderWidth: 1,
+      borderColor: colors.transparent,
+      borderRadius: radii.input,
+    },
+    digitKey: {backgroundColor: colors.keypadKey},
+    actionKey: {borderColor: colors.keypadBorder},
+    nextKey: {backgroundColor: colors.accentFill},
+    pressedKey: {backgroundColor: colors.keypadKeyPressed},
+    pressedNextKey: {opacity: 0.75},
+    disabledKey: {opacity: 0.4},
+    digit: {fontFamily: fonts.medium},
+  }),
+);

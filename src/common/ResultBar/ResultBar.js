@@ -1,0 +1,64 @@
+import {View, useWindowDimensions} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {Icon} from 'common/Icon/Icon';
+import {Caption, Footnote, SizeText} from 'common/Text/Text';
+import {Touchable} from 'common/Touchable/Touchable';
+import {spacing} from 'theme/metrics';
+import {useStyles} from './styles';
+
+const COMPACT_WINDOW_HEIGHT = 700;
+
+/**
+ * The navy bar with a screen's live size. `children` are drawn beneath it, and
+ * `onPress` opens the details.
+ */
+export function ResultBar({
+  title,
+  sizeText,
+  units,
+  detail,
+  detailColor = 'textMutedOnInverse',
+  badge,
+  isAboveKeypad,
+  onPress,
+  children,
+}) {
+  const styles = useStyles();
+  const {bottom} = useSafeAreaInsets();
+  const isShort = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  const isCompact = isAboveKeypad && isShort;
+  const paddingBottom = isAboveKeypad ? 0 : Math.max(bottom, spacing.sm);
+  const Row = onPress ? Touchable : View;
+  return (
+    <View style={[styles.bar, {paddingBottom}]}>
+      <Row
+        onPress={onPress}
+        style={[styles.row, isCompact && styles.compactRow]}>
+        <View style={styles.texts}>
+          {!isCompact && (
+            <Footnote color="textMutedOnInverse" numberOfLines={1}>
+              {title}
+            </Footnote>
+          )}
+          <SizeText
+            color="textOnInverse"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.3}>
+            {sizeText}
+            {Boolean(units) && (
+              <Caption color="textMutedOnInverse"> {units}</Caption>
+            )}
+          </SizeText>
+          {!isCompact && (
+            <Footnote color={detailColor} numberOfLines={isAboveKeypad ? 1 : 2}>
+              {detail}
+            </Footnote>
+          )}
+        </View>
+        {badge}
+        {onPress && <Icon name="chevron-up" color="textOnInverse" />}
+      </Row>
+      {children}
+    </View>
+  );
+}

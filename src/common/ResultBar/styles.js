@@ -1,0 +1,21 @@
+import {createThemedStyles} from 'theme/createThemedStyles';
+
+export const useStyles = createThemedStyles(
+  ({colors, radii, sizes, spacing}) => ({
+    bar: {
+      backgroundColor: colors.surfaceInverse,
+      borderTopLeftRadius: radii.sheet,
+      borderTopRightRadius: radii.sheet,
+    },
+    row: {
+      minHeight: sizes.touchTarget,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.sm,
+      paddingVertical: spacing.sm,
+      paddingHorizontal: spacing.lg,
+    },
+    compactRow: {paddingVertical: 0},
+    texts: {flex: 1},
+  }),
+);
