@@ -17,6 +17,7 @@ const UNTRANSPILED_PACKAGES = [
   'react-error-boundary',
   'nanoid',
   'standard-navigation',
+  'uuid',
 ];
 
 const scriptTransform = {
