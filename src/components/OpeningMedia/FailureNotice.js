@@ -1,0 +1,37 @@
+import {useTranslation} from 'react-i18next';
+import {Notice} from 'common/Notice/Notice';
+import {useServices} from 'hooks/useServices';
+import {describeError} from 'localization/describeError';
+
+const PERMISSION_KEYS = {
+  cameraDenied: 'photos.cameraDenied',
+  permissionDenied: 'photos.libraryDenied',
+};
+// Trying again cannot change these refusals.
+const FINAL_CODES = ['tooManyPhotos', 'projectClosed', 'cameraUnavailable'];
+
+export function FailureNotice({error, onRetry}) {
+  const {t} = useTranslation();
+  const {permissions} = useServices();
+  const permissionKey = PERMISSION_KEYS[error.code];
+  if (permissionKey) {
+    return (
+      <Notice
+        tone="warning"
+        icon="lock"
+        title={t(`${permissionKey}.title`)}
+        detail={t(`${permissionKey}.detail`)}
+        actionLabel={t('photos.openSettings')}
+        onAction={() => permissions.openSettings()}
+      />
+    );
+  }
+  return (
+    <Notice
+      tone="error"
+      detail={describeError(t, error)}
+      actionLabel={FINAL_CODES.includes(error.code) ? null : t('common.retry')}
+      onAction={onRetry}
+    />
+  );
+}

@@ -1,0 +1,91 @@
+import {memo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {SectionHeader} from 'common/SectionHeader/SectionHeader';
+import {Caption} from 'common/Text/Text';
+import {useStoredFiles} from 'hooks/useStoredFiles';
+import {AddPhotoTiles} from './AddPhotoTiles';
+import {FailureNotice} from './FailureNotice';
+import {getFileState} from './fileStates';
+import {PhotoTiles} from './PhotoTiles';
+import {useStyles} from './styles';
+import {UnavailablePhotoSheet} from './UnavailablePhotoSheet';
+import {usePhotoAdding} from './usePhotoAdding';
+import {Viewer} from './Viewer/Viewer';
+
+function listLocalPaths(photos) {
+  return photos
+    .filter(photo => !photo.isDownloading)
+    .flatMap(photo => [photo.filePath, photo.thumbnailPath]);
+}
+
+export const PhotoSection = memo(function PhotoSectionView({
+  query,
+  openingId,
+  units,
+  isReadOnly,
+  ensureOpeningStored,
+}) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const adding = usePhotoAdding({openingId, ensureOpeningStored});
+  const storedFiles = useStoredFiles(listLocalPaths(query.records));
+  const [viewerPhotoId, setViewerPhotoId] = useState(null);
+  const [sheetPhotoId, setSheetPhotoId] = useState(null);
+
+  const photos = query.records.map(photo => ({
+    ...photo,
+    fileState: getFileState(photo, storedFiles),
+  }));
+  const isReady = photo => photo.fileState === 'ready';
+  const openPhoto = photo =>
+    isReady(photo) ? setViewerPhotoId(photo.id) : setSheetPhotoId(photo.id);
+  const count = photos.length;
+
+  return (
+    <View style={styles.section}>
+      <SectionHeader
+        title={t('photos.title')}
+        detail={count > 0 && t('photos.count', {count})}
+      />
+      {query.error && (
+        <FailureNotice error={query.error} onRetry={query.reload} />
+      )}
+      {adding.failure && (
+        <FailureNotice
+          error={adding.failure.error}
+          onRetry={() => adding.runTask(adding.failure.task)}
+        />
+      )}
+      {isReadOnly && query.isLoaded && count === 0 ? (
+        <Caption>{t('photos.none')}</Caption>
+      ) : (
+        <View style={styles.strip}>
+          {!isReadOnly && <AddPhotoTiles adding={adding} />}
+          <PhotoTiles
+            photos={photos}
+            units={units}
+            storedFiles={storedFiles}
+            onOpen={openPhoto}
+          />
+        </View>
+      )}
+      {viewerPhotoId && (
+        <Viewer
+          photos={photos.filter(isReady)}
+          initialPhotoId={viewerPhotoId}
+          storedFiles={storedFiles}
+          isReadOnly={isReadOnly}
+          onClose={() => setViewerPhotoId(null)}
+        />
+      )}
+      <UnavailablePhotoSheet
+        photo={photos.find(
+          photo => photo.id === sheetPhotoId && !isReady(photo),
+        )}
+        isReadOnly={isReadOnly}
+        onClose={() => setSheetPhotoId(null)}
+      />
+    </View>
+  );
+});
