@@ -1,6 +1,10 @@
 import {LaserHelp} from 'components/LaserHelp/LaserHelp';
 import {Licences} from 'components/Licences/Licences';
+import {ProjectDetail} from 'components/ProjectDetail/ProjectDetail';
+import {ProjectForm} from 'components/ProjectForm/ProjectForm';
+import {ProjectList} from 'components/ProjectList/ProjectList';
 import {Settings} from 'components/Settings/Settings';
+import {SiteCheck} from 'components/SiteCheck/SiteCheck';
 import {ROUTES} from './routes';
 
 /**
@@ -8,6 +12,10 @@ import {ROUTES} from './routes';
  * requires evaluate a screen's modules only when it opens.
  */
 export const SCREENS = {
+  [ROUTES.ProjectList]: () => ProjectList,
+  [ROUTES.ProjectForm]: () => ProjectForm,
+  [ROUTES.ProjectDetail]: () => ProjectDetail,
+  [ROUTES.SiteCheck]: () => SiteCheck,
   [ROUTES.Settings]: () => Settings,
   [ROUTES.LaserHelp]: () => LaserHelp,
   [ROUTES.Licences]: () => Licences,

@@ -1,21 +1,16 @@
+import {sortOpenings} from 'domain/sortOpenings';
 import {openingOrderTable} from '../openingOrders/table';
 import {getEditableProject} from '../projects/queries';
 import {requireRecord} from '../requireRecord';
 import {openingTable} from './table';
 
-/** Sorts `openings` by the stored order. Those that it lacks come last. */
 async function applyStoredOrder(store, projectId, openings) {
   const [order] = await openingOrderTable.selectRecords(
     store,
     'WHERE projectId = ?',
     [projectId],
   );
-  if (!order) {
-    return openings;
-  }
-  const indexById = new Map(order.openingIds.map((id, index) => [id, index]));
-  const getIndex = opening => indexById.get(opening.id) ?? indexById.size;
-  return openings.sort((first, second) => getIndex(first) - getIndex(second));
+  return order ? sortOpenings(openings, order.openingIds) : openings;
 }
 
 export async function listOpenings(store, projectId) {

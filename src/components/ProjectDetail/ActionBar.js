@@ -1,0 +1,54 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {BottomBar} from 'common/BottomBar/BottomBar';
+import {Button} from 'common/Button/Button';
+import {showErrorToast} from 'common/Toast/showToast';
+import {isReadOnly} from 'domain/statusTransitions';
+import {ROUTES} from 'navigation/routes';
+import {assertOpeningCapacity} from 'store/openings/commands';
+import {useStyles} from './styles';
+
+export function ActionBar({project, openingCount, onExport, onReopen}) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const navigation = useNavigation();
+
+  // The editor stores nothing until its first reading, too late to refuse.
+  function addOpening() {
+    try {
+      assertOpeningCapacity(openingCount);
+      navigation.navigate(ROUTES.OpeningEditor, {projectId: project.id});
+    } catch (error) {
+      showErrorToast(error);
+    }
+  }
+
+  return (
+    <BottomBar>
+      <Button
+        variant="secondary"
+        icon="share"
+        label={t('projectDetail.export')}
+        onPress={onExport}
+        style={styles.secondaryAction}
+      />
+      {isReadOnly(project) ? (
+        <Button
+          key="reopen"
+          icon="lock-open"
+          label={t('projectDetail.reopen')}
+          onPress={onReopen}
+          style={styles.mainAction}
+        />
+      ) : (
+        <Button
+          key="addOpening"
+          icon="plus"
+          label={t('projectDetail.addOpening')}
+          onPress={addOpening}
+          style={styles.mainAction}
+        />
+      )}
+    </BottomBar>
+  );
+}

@@ -1,0 +1,20 @@
+import {useTranslation} from 'react-i18next';
+import {EmptyState} from 'common/EmptyState/EmptyState';
+import {useStyles} from './styles';
+
+export function NoOpenings({isEditable}) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  return (
+    <EmptyState
+      icon="ruler"
+      title={t('projectDetail.empty.title')}
+      message={
+        isEditable
+          ? t('projectDetail.empty.message')
+          : t('projectDetail.empty.closedMessage')
+      }
+      style={styles.noOpenings}
+    />
+  );
+}

@@ -1,0 +1,74 @@
+import {useNavigation} from '@react-navigation/native';
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Pressable, View} from 'react-native';
+import {Icon} from 'common/Icon/Icon';
+import {IconButton} from 'common/IconButton/IconButton';
+import {Touchable} from 'common/Touchable/Touchable';
+import {ROUTES} from 'navigation/routes';
+import {OpeningSummary} from './OpeningSummary';
+import {useStyles} from './styles';
+
+const MOVE_OFFSETS = {moveUp: -1, moveDown: 1};
+
+export const OpeningRow = memo(function OpeningRow({
+  opening,
+  units,
+  isEditable,
+  isDragged,
+  getIndex,
+  onDragStart,
+  onMove,
+  onOpenMenu,
+}) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const navigation = useNavigation();
+
+  function openEditor() {
+    navigation.navigate(ROUTES.OpeningEditor, {
+      projectId: opening.projectId,
+      openingId: opening.id,
+    });
+  }
+
+  const reorderProps = isEditable && {
+    accessibilityActions: Object.keys(MOVE_OFFSETS).map(name => ({
+      name,
+      label: t(`openingRow.${name}`),
+    })),
+    onAccessibilityAction: ({nativeEvent: {actionName}}) =>
+      onMove(getIndex(), getIndex() + MOVE_OFFSETS[actionName]),
+  };
+
+  return (
+    <View style={[styles.row, isDragged && styles.draggedRow]}>
+      <Touchable
+        testID="opening-row"
+        {...reorderProps}
+        onPress={openEditor}
+        style={[styles.rowButton, !isEditable && styles.readOnlyRowButton]}>
+        <OpeningSummary opening={opening} units={units} />
+      </Touchable>
+      {isEditable && (
+        <View style={styles.rowControls}>
+          <IconButton
+            icon="ellipsis"
+            size={20}
+            color="textMuted"
+            label={t('openingRow.moreActions', {label: opening.label})}
+            onPress={() => onOpenMenu(opening.id)}
+          />
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            testID="drag-handle"
+            onPressIn={onDragStart}
+            style={styles.dragHandle}>
+            <Icon name="grip-vertical" color="textMuted" />
+          </Pressable>
+        </View>
+      )}
+    </View>
+  );
+});

@@ -1,0 +1,78 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Button} from 'common/Button/Button';
+import {Notice} from 'common/Notice/Notice';
+import {SectionHeader} from 'common/SectionHeader/SectionHeader';
+import {SegmentedControl} from 'common/SegmentedControl/SegmentedControl';
+import {STATUSES} from 'domain/enums';
+import {isReadOnly} from 'domain/statusTransitions';
+import {ROUTES} from 'navigation/routes';
+import {ProjectTitle} from './ProjectTitle';
+import {SiteCheckNotice} from './SiteCheckNotice';
+import {useStyles} from './styles';
+
+/** Everything above the openings. */
+export function ProjectIntro({
+  project,
+  contentRevision,
+  openingCount,
+  warnedOpenings,
+  onChangeStatus,
+}) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const params = {projectId: project.id};
+  return (
+    <View style={styles.intro}>
+      <ProjectTitle project={project} contentRevision={contentRevision} />
+      <SegmentedControl
+        label={t('projectDetail.status')}
+        options={STATUSES.map(status => ({
+          value: status,
+          label: t(`statuses.${status}`),
+        }))}
+        value={project.status}
+        onChange={onChangeStatus}
+      />
+      {isReadOnly(project) && (
+        <Notice
+          tone="neutral"
+          icon="lock"
+          title={t('projectDetail.closed.title')}
+          detail={t('projectDetail.closed.detail')}
+        />
+      )}
+      {project.isRecovered && (
+        <Notice
+          tone="accent"
+          icon="history"
+          isAnnounced={false}
+          title={t('projectDetail.recovered.title')}
+          detail={t('projectDetail.recovered.detail')}
+        />
+      )}
+      {openingCount > 0 && (
+        <SiteCheckNotice
+          warnedOpenings={warnedOpenings}
+          onPress={() => navigation.navigate(ROUTES.SiteCheck, params)}
+        />
+      )}
+      <SectionHeader
+        isLarge
+        title={t('openingCount', {count: openingCount})}
+        style={styles.listTitle}>
+        {!isReadOnly(project) && (
+          <Button
+            isCompact
+            variant="text"
+            icon="columns-2"
+            label={t('projectDetail.addSet')}
+            onPress={() => navigation.navigate(ROUTES.SetEditor, params)}
+          />
+        )}
+      </SectionHeader>
+    </View>
+  );
+}

@@ -1,0 +1,42 @@
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Button} from 'common/Button/Button';
+import {SectionHeader} from 'common/SectionHeader/SectionHeader';
+import {Body} from 'common/Text/Text';
+import {isReadOnly} from 'domain/statusTransitions';
+import {SizeRuleTable} from './SizeRuleTable';
+import {useStyles} from './styles';
+
+/** Follows the openings, or fills the side panel of a wide window. */
+export function ProjectSummary({project, onClose}) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  return (
+    <View style={styles.summary}>
+      {project.notes !== null && (
+        <View style={styles.summarySection}>
+          <SectionHeader title={t('projectDetail.notes')} />
+          <Body selectable>{project.notes}</Body>
+        </View>
+      )}
+      <SizeRuleTable
+        title={t('sizeRules.clearances')}
+        fields={['gapSide', 'gapTop', 'gapBottom']}
+        project={project}
+      />
+      <SizeRuleTable
+        title={t('sizeRules.thresholds')}
+        fields={['tolDiff', 'tolDiag']}
+        project={project}
+      />
+      {!isReadOnly(project) && (
+        <Button
+          variant="secondary"
+          icon="lock"
+          label={t('projectDetail.close')}
+          onPress={onClose}
+        />
+      )}
+    </View>
+  );
+}

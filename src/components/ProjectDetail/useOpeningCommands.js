@@ -1,0 +1,44 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {useConfirm} from 'common/Confirm/useConfirm';
+import {showToast} from 'common/Toast/showToast';
+import {writeWithRetry} from 'common/Toast/writeWithRetry';
+import {useStore} from 'hooks/useStore';
+import {ROUTES} from 'navigation/routes';
+import {deleteOpening, duplicateOpening} from 'store/openings/commands';
+
+export function useOpeningCommands() {
+  const {t} = useTranslation();
+  const store = useStore();
+  const confirm = useConfirm();
+  const navigation = useNavigation();
+
+  function duplicate({id, projectId, label}) {
+    return writeWithRetry(async () => {
+      const openingId = await duplicateOpening(store, id);
+      showToast(t('openingRow.duplicated', {label}), {
+        actionLabel: t('openingRow.openCopy'),
+        // The toast outlives the screen; pushing never reuses an open editor.
+        onAction: () =>
+          navigation.push(ROUTES.OpeningEditor, {projectId, openingId}),
+      });
+    });
+  }
+
+  async function requestDeletion({id, label}) {
+    const isConfirmed = await confirm({
+      title: t('openingRow.deleteTitle', {label}),
+      message: t('openingRow.deleteMessage'),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await writeWithRetry(async () => {
+        await deleteOpening(store, id);
+        showToast(t('openingRow.deleted', {label}));
+      });
+    }
+  }
+
+  return {duplicate, requestDeletion};
+}

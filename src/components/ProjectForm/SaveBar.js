@@ -1,0 +1,40 @@
+import {useTranslation} from 'react-i18next';
+import {KeyboardStickyView} from 'react-native-keyboard-controller';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {BottomBar} from 'common/BottomBar/BottomBar';
+import {Button} from 'common/Button/Button';
+import {Notice} from 'common/Notice/Notice';
+import {describeError} from 'localization/describeError';
+import {spacing} from 'theme/metrics';
+import {useStyles} from './styles';
+
+/** The bar's height, plus room for the focused field's error message. */
+export const SAVE_BAR_CLEARANCE = 124;
+
+/** Stays above the keyboard. After a failed write, Save becomes Retry. */
+export function SaveBar({error, isSaving, isDisabled, onSave}) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const {bottom} = useSafeAreaInsets();
+  // The keyboard covers the home indicator, so the bar drops that inset.
+  const offset = {opened: Math.max(0, bottom - spacing.md)};
+  return (
+    <KeyboardStickyView offset={offset}>
+      <BottomBar style={styles.saveBar}>
+        {error && (
+          <Notice
+            tone="error"
+            title={t('projectForm.notSaved')}
+            detail={describeError(t, error)}
+          />
+        )}
+        <Button
+          label={error ? t('common.retry') : t('common.save')}
+          isBusy={isSaving}
+          isDisabled={isDisabled}
+          onPress={() => onSave()}
+        />
+      </BottomBar>
+    </KeyboardStickyView>
+  );
+}

@@ -1,0 +1,29 @@
+import {useTranslation} from 'react-i18next';
+import {ScrollView} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {Button} from 'common/Button/Button';
+import {Drawing} from 'common/Drawing/Drawing';
+import {EmptyState} from 'common/EmptyState/EmptyState';
+import {buildEmptyIllustration} from 'domain/drawing/buildEmptyIllustration';
+import {useStyles} from './styles';
+
+export function NoProjects({onCreate}) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const {bottom} = useSafeAreaInsets();
+  return (
+    <ScrollView
+      contentContainerStyle={[styles.emptyContent, {paddingBottom: bottom}]}>
+      <EmptyState
+        illustration={<Drawing drawing={buildEmptyIllustration()} />}
+        title={t('projectList.empty.title')}
+        message={t('projectList.empty.message')}>
+        <Button
+          icon="plus"
+          label={t('projectList.create')}
+          onPress={onCreate}
+        />
+      </EmptyState>
+    </ScrollView>
+  );
+}

@@ -1,0 +1,67 @@
+import {useNavigation} from '@react-navigation/native';
+import {memo, useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import {IconButton} from 'common/IconButton/IconButton';
+import {ROUTES} from 'navigation/routes';
+import {DeleteAction} from './DeleteAction';
+import {ProjectCard} from './ProjectCard';
+import {useStyles} from './styles';
+
+export const SwipeableProjectCard = memo(function SwipeableProjectCard({
+  project,
+  warningCount,
+  onOpenMenu,
+  onDelete,
+}) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const swipeableRef = useRef(null);
+  const [isSwiped, setIsSwiped] = useState(false);
+
+  // The touch that ends a swipe, or closes it again, is not a press on the card.
+  function openProject() {
+    if (!isSwiped) {
+      navigation.navigate(ROUTES.ProjectDetail, {projectId: project.id});
+    }
+  }
+
+  function openMenu() {
+    if (!isSwiped) {
+      onOpenMenu(project);
+    }
+  }
+
+  function requestDeletion() {
+    swipeableRef.current.close();
+    return onDelete(project);
+  }
+
+  return (
+    <Swipeable
+      ref={swipeableRef}
+      overshootRight={false}
+      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
+      onSwipeableClose={() => setIsSwiped(false)}
+      renderRightActions={() => (
+        <DeleteAction isRevealed={isSwiped} onPress={requestDeletion} />
+      )}
+      containerStyle={styles.swipeable}
+      childrenContainerStyle={styles.swipeable}>
+      <ProjectCard
+        project={project}
+        warningCount={warningCount}
+        onPress={openProject}
+      />
+      <IconButton
+        icon="ellipsis"
+        size={20}
+        color="textMuted"
+        label={t('projectList.moreActions', {name: project.name})}
+        onPress={openMenu}
+        style={styles.menuButton}
+      />
+    </Swipeable>
+  );
+});

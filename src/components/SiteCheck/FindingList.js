@@ -1,0 +1,56 @@
+import {useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {SectionList} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {Notice} from 'common/Notice/Notice';
+import {spacing} from 'theme/metrics';
+import {buildSections} from './buildSections';
+import {FindingCard} from './FindingCard';
+import {NoFindings} from './NoFindings';
+import {SectionTitle} from './SectionTitle';
+import {useStyles} from './styles';
+
+const INITIAL_CARD_COUNT = 6;
+
+export function FindingList({project, openings}) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const {bottom} = useSafeAreaInsets();
+  const sections = useMemo(
+    () => buildSections(project, openings),
+    [project, openings],
+  );
+  const hasOnlyHints = sections[0]?.key === 'hints';
+
+  return (
+    <SectionList
+      sections={sections}
+      renderSectionHeader={({section}) => <SectionTitle section={section} />}
+      renderItem={({item, section}) => (
+        <FindingCard
+          opening={item.opening}
+          findings={item.findings}
+          isHint={section.key === 'hints'}
+          units={project.units}
+        />
+      )}
+      ListHeaderComponent={
+        hasOnlyHints ? (
+          <Notice
+            tone="success"
+            title={t('siteCheck.noWarnings.title')}
+            detail={t('siteCheck.noWarnings.detail')}
+          />
+        ) : null
+      }
+      ListEmptyComponent={<NoFindings openingCount={openings.length} />}
+      stickySectionHeadersEnabled={false}
+      initialNumToRender={INITIAL_CARD_COUNT}
+      windowSize={5}
+      contentContainerStyle={[
+        styles.content,
+        {paddingBottom: bottom + spacing.lg},
+      ]}
+    />
+  );
+}
