@@ -3,6 +3,17 @@ import {useCallback, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useConfirm} from 'common/Confirm/useConfirm';
 
+/** Returns the `confirm` options that ask whether to discard unsaved changes. */
+export function getDiscardRequest(t) {
+  return {
+    title: t('common.discardChanges.title'),
+    message: t('common.discardChanges.message'),
+    confirmLabel: t('common.discardChanges.confirm'),
+    cancelLabel: t('common.discardChanges.cancel'),
+    isDestructive: true,
+  };
+}
+
 /**
  * Asks before the screen is removed while `isDirty`. Returns `allowLeave`, to call
  * between a save and the navigation, when `isDirty` has not been re-rendered yet.
@@ -15,14 +26,7 @@ export function useDiscardGuard(isDirty) {
 
   usePreventRemove(isDirty, async ({data}) => {
     const canLeave =
-      isLeaveAllowedRef.current ||
-      (await confirm({
-        title: t('common.discardChanges.title'),
-        message: t('common.discardChanges.message'),
-        confirmLabel: t('common.discardChanges.confirm'),
-        cancelLabel: t('common.discardChanges.cancel'),
-        isDestructive: true,
-      }));
+      isLeaveAllowedRef.current || (await confirm(getDiscardRequest(t)));
     if (canLeave) {
       navigation.dispatch(data.action);
     }

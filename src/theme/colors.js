@@ -49,7 +49,7 @@ export const lightColors = {
   hatch: '#8A949F',
   dimension: '#5B6672',
   clearanceTint: '#FFEDE8',
-  warningLine: '#C77700',
+  warningLine: '#BF7000',
 };
 
 export const darkColors = {

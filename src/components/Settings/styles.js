@@ -5,13 +5,7 @@ export const styles = StyleSheet.create({
   section: {gap: spacing.xs},
   flexible: {flex: 1},
   fieldRow: {flexDirection: 'row', gap: spacing.sm},
-  sizeRulesFooter: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: spacing.sm,
-  },
+  restoreDefaults: {alignSelf: 'flex-start', maxWidth: '100%'},
   version: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -28,10 +28,13 @@ export function StartupGate({children}) {
   }, [attemptStartup]);
 
   // After the first screen has rendered, so that clean-up does not delay it.
+  // What cannot be removed now is tried again at the next launch.
   useEffect(() => {
     if (session) {
-      removeOldExports(services);
-      removeOldTemporaryFiles(services);
+      Promise.allSettled([
+        removeOldExports(services),
+        removeOldTemporaryFiles(services),
+      ]);
     }
   }, [session, services]);
 
