@@ -1,0 +1,92 @@
+import {useEffect, useRef} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, View} from 'react-native';
+import {Chip} from 'common/Chip/Chip';
+import {IconButton} from 'common/IconButton/IconButton';
+import {hasElementSize} from 'domain/drawing/layOutSet';
+import {useStyles} from './styles';
+
+// With more elements, Add element drops its text to leave room for the chips.
+const MAX_COUNT_WITH_LABEL = 2;
+// Part of the previous chip stays visible, to show that the row scrolls.
+const SCROLL_MARGIN = 56;
+
+export function ElementChips({editor, showsErrors, isReadOnly}) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const scrollViewRef = useRef(null);
+  const chipOffsetsRef = useRef([]);
+  const {elements, selectedIndex, selectElement, addElement} = editor;
+
+  function revealSelectedChip() {
+    const offset = chipOffsetsRef.current[selectedIndex];
+    if (offset !== undefined) {
+      scrollViewRef.current?.scrollTo({x: Math.max(0, offset - SCROLL_MARGIN)});
+    }
+  }
+  useEffect(revealSelectedChip, [selectedIndex]);
+
+  function handleChipLayout(index, {nativeEvent}) {
+    chipOffsetsRef.current[index] = nativeEvent.layout.x;
+    if (index === selectedIndex) {
+      revealSelectedChip();
+    }
+  }
+
+  return (
+    <View style={styles.chipRow}>
+      <ScrollView
+        ref={scrollViewRef}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.chipScroller}>
+        <View
+          role="radiogroup"
+          aria-label={t('setEditor.elements')}
+          style={styles.chipRow}>
+          {elements.map((element, index) => {
+            const params = {
+              number: index + 1,
+              kind: t(`elementKinds.${element.kind}`),
+            };
+            const hasError = showsErrors && !hasElementSize(element);
+            return (
+              <Chip
+                key={index}
+                label={t('setEditor.elementChip', params)}
+                aria-label={
+                  hasError
+                    ? t('setEditor.incompleteElementName', params)
+                    : t('setEditor.elementName', params)
+                }
+                icon={hasError ? 'circle-alert' : undefined}
+                color={hasError ? 'errorText' : 'text'}
+                isSelected={index === selectedIndex}
+                onLayout={event => handleChipLayout(index, event)}
+                onPress={() => selectElement(index)}
+              />
+            );
+          })}
+        </View>
+      </ScrollView>
+      {!isReadOnly &&
+        (elements.length > MAX_COUNT_WITH_LABEL ? (
+          <IconButton
+            icon="plus"
+            color="accentText"
+            label={t('setEditor.addElement')}
+            onPress={addElement}
+            style={styles.addButton}
+          />
+        ) : (
+          <Chip
+            icon="plus"
+            color="accentText"
+            label={t('setEditor.addElement')}
+            onPress={addElement}
+          />
+        ))}
+    </View>
+  );
+}

@@ -1,0 +1,52 @@
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {SidePanel} from 'common/SidePanel/SidePanel';
+import {Body, Caption, Title} from 'common/Text/Text';
+import {hasElementSize} from 'domain/drawing/layOutSet';
+import {useLengthFormat} from 'hooks/useLengthFormat';
+import {FitNotices} from './FitNotices';
+import {SetDrawing} from './SetDrawing';
+import {SizeRow} from './SizeRow';
+
+const DRAWING_HEIGHT = 280;
+
+export function SetSidePanel({editor, check, frame, units}) {
+  const {t} = useTranslation();
+  const {formatSize} = useLengthFormat(units);
+  return (
+    <SidePanel>
+      <View>
+        <Caption>{t('sizes.setSize')}</Caption>
+        <Title>
+          {check ? formatSize(check.size) : t('sizes.noSize')}
+          {check && <Body color="textMuted"> {units}</Body>}
+        </Title>
+      </View>
+      <SetDrawing
+        editor={editor}
+        frame={frame}
+        units={units}
+        height={DRAWING_HEIGHT}
+      />
+      <FitNotices check={check} />
+      {frame && (
+        <SizeRow
+          label={t('sizes.recommendedFrame')}
+          value={formatSize(frame)}
+        />
+      )}
+      {editor.elements.map((element, index) => (
+        <SizeRow
+          key={index}
+          label={t('setEditor.elementChip', {
+            number: index + 1,
+            kind: t(`elementKinds.${element.kind}`),
+          })}
+          value={
+            hasElementSize(element) ? formatSize(element) : t('sizes.noSize')
+          }
+        />
+      ))}
+    </SidePanel>
+  );
+}

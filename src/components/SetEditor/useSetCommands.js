@@ -1,0 +1,75 @@
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useConfirm} from 'common/Confirm/useConfirm';
+import {useReadingState} from 'common/ReadingInput/useReadingController';
+import {showToast} from 'common/Toast/showToast';
+import {useDiscardGuard} from 'hooks/useDiscardGuard';
+import {useStore} from 'hooks/useStore';
+import {deleteWindowSet, saveWindowSet} from 'store/windowSets/commands';
+import {createNewOpening} from './setDraft';
+
+/** Save and Delete, and the question before unsaved changes are discarded. */
+export function useSetCommands({form, editor, projectId, openings, storedSet}) {
+  const {t} = useTranslation();
+  const store = useStore();
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const [saveError, setSaveError] = useState(null);
+  const {controller} = editor;
+  const hasPendingText = useReadingState(
+    controller,
+    () => controller.getPending() !== null,
+  );
+  const allowLeave = useDiscardGuard(form.formState.isDirty || hasPendingText);
+
+  // Sync may have deleted an opening since the form was filled.
+  const findOpeningId = id =>
+    openings.find(opening => opening.id === id)?.id ?? null;
+
+  function leaveScreen(message) {
+    allowLeave();
+    navigation.goBack();
+    showToast(message);
+  }
+
+  async function writeSet(values) {
+    const openingId = findOpeningId(values.openingId);
+    try {
+      await saveWindowSet(store, {
+        projectId,
+        openingId,
+        newOpening: openingId
+          ? null
+          : createNewOpening(openings, values.elements),
+        previousOpeningId: findOpeningId(storedSet?.openingId),
+        values,
+      });
+      leaveScreen(t('setEditor.saved'));
+    } catch (error) {
+      setSaveError(error);
+    }
+  }
+
+  async function saveSet() {
+    if (controller.commitPending()) {
+      setSaveError(null);
+      await form.handleSubmit(writeSet, editor.focusMissingSize)();
+    }
+  }
+
+  async function deleteSet() {
+    const isConfirmed = await confirm({
+      title: t('setEditor.deleteTitle', {name: storedSet.name}),
+      message: t('setEditor.deleteMessage'),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await deleteWindowSet(store, storedSet.openingId);
+      leaveScreen(t('setEditor.deleted'));
+    }
+  }
+
+  return {saveSet, deleteSet, saveError};
+}
