@@ -3,6 +3,7 @@ import {Licences} from 'components/Licences/Licences';
 import {ProjectDetail} from 'components/ProjectDetail/ProjectDetail';
 import {ProjectForm} from 'components/ProjectForm/ProjectForm';
 import {ProjectList} from 'components/ProjectList/ProjectList';
+import {SetEditor} from 'components/SetEditor/SetEditor';
 import {Settings} from 'components/Settings/Settings';
 import {SiteCheck} from 'components/SiteCheck/SiteCheck';
 import {ROUTES} from './routes';
@@ -19,4 +20,5 @@ export const SCREENS = {
   [ROUTES.Settings]: () => Settings,
   [ROUTES.LaserHelp]: () => LaserHelp,
   [ROUTES.Licences]: () => Licences,
+  [ROUTES.SetEditor]: () => SetEditor,
 };
