@@ -11,6 +11,7 @@ import {
   readDir,
   readFile,
   stat,
+  TemporaryDirectoryPath,
   unlink,
   writeFile,
 } from '@dr.pogodin/react-native-fs';
@@ -32,6 +33,8 @@ async function getFileSize(path) {
 export const fileSystem = {
   documentsDirectory: DocumentDirectoryPath,
   cacheDirectory: CachesDirectoryPath,
+  // iOS appends a slash. On Android this is the cache directory.
+  temporaryDirectory: TemporaryDirectoryPath.replace(/\/$/, ''),
 
   getFileUri: convertPathToUri,
   getFileSize,

@@ -10,12 +10,13 @@ const OUTPUT_DIRECTORY = null;
 const KEEPS_METADATA = false;
 
 export const imageResizer = {
-  async resizeImage({path, maxEdge, quality}) {
+  /** `format` is 'jpeg' or 'png'. Only PNG keeps transparency. */
+  async resizeImage({path, maxEdge, quality, format = 'jpeg'}) {
     const image = await ImageResizer.createResizedImage(
       convertPathToUri(path),
       maxEdge,
       maxEdge,
-      'JPEG',
+      format.toUpperCase(),
       quality,
       ROTATION_DEGREES,
       OUTPUT_DIRECTORY,

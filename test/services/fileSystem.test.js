@@ -5,6 +5,7 @@ import {fileSystem} from 'services/fileSystem';
 jest.mock('@dr.pogodin/react-native-fs', () => ({
   CachesDirectoryPath: '/var/cache',
   DocumentDirectoryPath: '/var/documents',
+  TemporaryDirectoryPath: '/var/tmp/',
   appendFile: jest.fn(),
   copyFile: jest.fn(),
   exists: jest.fn(),
@@ -17,10 +18,11 @@ jest.mock('@dr.pogodin/react-native-fs', () => ({
 
 beforeEach(() => jest.clearAllMocks());
 
-test('exposes the documents and cache directories', () => {
+test('exposes its directories without a trailing slash', () => {
   expect(fileSystem).toMatchObject({
     documentsDirectory: '/var/documents',
     cacheDirectory: '/var/cache',
+    temporaryDirectory: '/var/tmp',
   });
 });
 

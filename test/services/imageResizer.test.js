@@ -43,3 +43,10 @@ test('requests a JPEG that has no metadata and is never enlarged', async () => {
     {mode: 'contain', onlyScaleDown: true},
   );
 });
+
+test('requests a PNG for the png format', async () => {
+  await imageResizer.resizeImage({...REQUEST, format: 'png'});
+
+  const [, , , format] = ImageResizer.createResizedImage.mock.lastCall;
+  expect(format).toBe('PNG');
+});
