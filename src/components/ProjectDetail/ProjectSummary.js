@@ -2,6 +2,10 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button} from 'common/Button/Button';
 import {SectionHeader} from 'common/SectionHeader/SectionHeader';
+import {
+  CLEARANCE_RULES,
+  THRESHOLD_RULES,
+} from 'common/SizeRulesFields/ruleGroups';
 import {Body} from 'common/Text/Text';
 import {isReadOnly} from 'domain/statusTransitions';
 import {SizeRuleTable} from './SizeRuleTable';
@@ -21,12 +25,12 @@ export function ProjectSummary({project, onClose}) {
       )}
       <SizeRuleTable
         title={t('sizeRules.clearances')}
-        fields={['gapSide', 'gapTop', 'gapBottom']}
+        fields={CLEARANCE_RULES}
         project={project}
       />
       <SizeRuleTable
         title={t('sizeRules.thresholds')}
-        fields={['tolDiff', 'tolDiag']}
+        fields={THRESHOLD_RULES}
         project={project}
       />
       {!isReadOnly(project) && (

@@ -1,30 +1,25 @@
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {CLEARANCE_RULES} from 'common/SizeRulesFields/ruleGroups';
 import {Label} from 'common/Text/Text';
 import {CONTEXTS} from 'domain/enums';
 import {getSizeRules} from 'domain/sizeRules';
 import {useSettings} from 'hooks/useSettings';
-import {CLEARANCE_FIELDS, useClearances} from './clearances';
 import {ContextCard} from './ContextCard';
 import {useStyles} from './styles';
 
 /** The selected card shows the form's clearances, and the other one its defaults. */
-export function ContextField({form, isReadOnly}) {
+export function ContextField({control, sizeRuleInput, isReadOnly}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const settings = useSettings();
-  const {field} = useController({control: form.control, name: 'context'});
-  const clearances = useClearances(form.control);
+  const {field} = useController({control, name: 'context'});
 
   function selectContext(context) {
-    if (context === field.value) {
-      return;
-    }
-    field.onChange(context);
-    const defaults = getSizeRules(settings, context);
-    for (const name of CLEARANCE_FIELDS) {
-      form.setValue(name, defaults[name], {shouldDirty: true});
+    if (context !== field.value) {
+      field.onChange(context);
+      sizeRuleInput.loadDefaults(CLEARANCE_RULES);
     }
   }
 
@@ -41,7 +36,7 @@ export function ContextField({form, isReadOnly}) {
             context={context}
             clearances={
               context === field.value
-                ? clearances
+                ? sizeRuleInput.values
                 : getSizeRules(settings, context)
             }
             isSelected={context === field.value}

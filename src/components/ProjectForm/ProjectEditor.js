@@ -1,24 +1,33 @@
 import {useTranslation} from 'react-i18next';
-import {FormScrollView} from 'common/FormScrollView/FormScrollView';
 import {Notice} from 'common/Notice/Notice';
+import {ReadingScrollView} from 'common/ReadingInput/ReadingScrollView';
+import {CLEARANCE_RULES} from 'common/SizeRulesFields/ruleGroups';
 import {FormTextField} from 'common/TextField/FormTextField';
 import {isReadOnly} from 'domain/statusTransitions';
-import {ClearanceChangeNotice} from './ClearanceChangeNotice';
 import {ContextField} from './ContextField';
 import {IdentityFields} from './IdentityFields';
 import {SAVE_BAR_CLEARANCE, SaveBar} from './SaveBar';
+import {SizeRulesSection} from './SizeRulesSection';
 import {UnitsField} from './UnitsField';
 import {useProjectForm} from './useProjectForm';
 
 /** `project` is null for a new one. */
 export function ProjectEditor({project}) {
   const {t} = useTranslation();
-  const {form, save, saveError} = useProjectForm(project);
+  const {form, sizeRuleInput, save, saveError} = useProjectForm(project);
+  const {control, formState} = form;
   const isClosed = project !== null && isReadOnly(project);
+  const willSizesChange =
+    project !== null &&
+    CLEARANCE_RULES.some(
+      rule => sizeRuleInput.values[rule] !== formState.defaultValues[rule],
+    );
 
   return (
     <>
-      <FormScrollView bottomOffset={SAVE_BAR_CLEARANCE}>
+      <ReadingScrollView
+        controller={sizeRuleInput.controller}
+        bottomOffset={SAVE_BAR_CLEARANCE}>
         {isClosed && (
           <Notice
             tone="neutral"
@@ -27,21 +36,31 @@ export function ProjectEditor({project}) {
           />
         )}
         <IdentityFields form={form} isNew={!project} isReadOnly={isClosed} />
-        <ContextField form={form} isReadOnly={isClosed} />
-        {project && <ClearanceChangeNotice control={form.control} />}
-        <UnitsField control={form.control} isReadOnly={isClosed} />
+        <ContextField
+          control={control}
+          sizeRuleInput={sizeRuleInput}
+          isReadOnly={isClosed}
+        />
+        <UnitsField control={control} isReadOnly={isClosed} />
         <FormTextField
           multiline
-          control={form.control}
+          control={control}
           name="notes"
           label={t('projectForm.notes')}
           placeholder={t('projectForm.notesPlaceholder')}
           isReadOnly={isClosed}
         />
-      </FormScrollView>
+        <SizeRulesSection
+          control={control}
+          sizeRuleInput={sizeRuleInput}
+          isReadOnly={isClosed}
+        />
+      </ReadingScrollView>
       <SaveBar
+        controller={sizeRuleInput.controller}
         error={saveError}
-        isSaving={form.formState.isSubmitting}
+        willSizesChange={willSizesChange}
+        isSaving={formState.isSubmitting}
         isDisabled={isClosed}
         onSave={save}
       />

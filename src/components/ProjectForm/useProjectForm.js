@@ -2,6 +2,7 @@ import {zodResolver} from '@hookform/resolvers/zod';
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useForm} from 'react-hook-form';
+import {useReadingState} from 'common/ReadingInput/useReadingController';
 import {
   ALL_STATUSES,
   useStatusFilter,
@@ -13,6 +14,7 @@ import {useSettings} from 'hooks/useSettings';
 import {useStore} from 'hooks/useStore';
 import {ROUTES} from 'navigation/routes';
 import {createProject, updateProject} from 'store/projects/commands';
+import {useSizeRuleInput} from './useSizeRuleInput';
 
 const TEXT_FIELDS = ['name', 'client', 'site', 'notes'];
 const FORM_FIELDS = [...TEXT_FIELDS, 'context', 'units', ...SIZE_RULE_FIELDS];
@@ -40,8 +42,14 @@ export function useProjectForm(project) {
     mode: 'onChange',
     defaultValues: getDefaultValues(project, settings),
   });
+  const sizeRuleInput = useSizeRuleInput(form);
+  const {controller} = sizeRuleInput;
+  const hasPendingText = useReadingState(
+    controller,
+    () => controller.getPending() !== null,
+  );
   const {isDirty, defaultValues} = form.formState;
-  const allowLeave = useDiscardGuard(isDirty);
+  const allowLeave = useDiscardGuard(isDirty || hasPendingText);
 
   async function saveNewProject(values) {
     const projectId = await createProject(store, values);
@@ -63,14 +71,20 @@ export function useProjectForm(project) {
     navigation.goBack();
   }
 
-  const save = form.handleSubmit(async values => {
+  async function saveValues(values) {
     setSaveError(null);
     try {
       await (project ? saveChanges(values) : saveNewProject(values));
     } catch (error) {
       setSaveError(error);
     }
-  });
+  }
 
-  return {form, save, saveError};
+  async function save() {
+    if (controller.commitPending()) {
+      await form.handleSubmit(saveValues)();
+    }
+  }
+
+  return {form, sizeRuleInput, save, saveError};
 }

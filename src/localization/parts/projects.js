@@ -49,11 +49,7 @@ export default {
     defaultSizeRules: 'As in Settings',
     ownSizeRules: 'This project has its own values',
     resetSizeRules: 'Use the values from Settings',
-    sizesWillChange: {
-      title: 'The frame sizes will change',
-      detail:
-        'When you save, every opening in this project gets the new clearances.',
-    },
+    sizesWillChange: 'With the new clearances, the frame sizes will change.',
     notSaved: 'The project was not saved',
   },
   sizeRules: {
@@ -74,7 +70,6 @@ export default {
     close: 'Close project',
     reopen: 'Reopen',
     notes: 'Notes',
-    notShared: 'Not shared yet',
     lastShared: 'Last shared: {{date}}',
     changedSinceShared: 'Changed since',
     unchangedSinceShared: 'No changes since',

@@ -1,0 +1,81 @@
+import {useState} from 'react';
+import {useWatch} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {Button} from 'common/Button/Button';
+import {Icon} from 'common/Icon/Icon';
+import {ListGroup} from 'common/List/ListGroup';
+import {ListRow} from 'common/List/ListRow';
+import {
+  CLEARANCE_RULES,
+  THRESHOLD_RULES,
+} from 'common/SizeRulesFields/ruleGroups';
+import {SizeRulesFields} from 'common/SizeRulesFields/SizeRulesFields';
+import {
+  SIZE_RULE_FIELDS,
+  getSizeRules,
+  hasSameSizeRules,
+} from 'domain/sizeRules';
+import {useSettings} from 'hooks/useSettings';
+
+export function SizeRulesSection({control, sizeRuleInput, isReadOnly}) {
+  const {t} = useTranslation();
+  const settings = useSettings();
+  const context = useWatch({control, name: 'context'});
+  const [isExpanded, setIsExpanded] = useState(false);
+  const {controller, values, getLabel, loadDefaults} = sizeRuleInput;
+  const isDefault = hasSameSizeRules(values, getSizeRules(settings, context));
+  const fieldProps = {controller, values, getLabel, isReadOnly};
+
+  function toggleSection() {
+    if (controller.commitPending()) {
+      controller.hideKeypad();
+      setIsExpanded(!isExpanded);
+    }
+  }
+
+  return (
+    <>
+      <ListGroup>
+        <ListRow
+          icon="ruler"
+          title={t('projectForm.sizeRules')}
+          detail={
+            isDefault
+              ? t('projectForm.defaultSizeRules')
+              : t('projectForm.ownSizeRules')
+          }
+          aria-expanded={isExpanded}
+          trailing={
+            <Icon
+              name={isExpanded ? 'chevron-up' : 'chevron-down'}
+              color="textMuted"
+            />
+          }
+          onPress={toggleSection}
+        />
+      </ListGroup>
+      {isExpanded && (
+        <>
+          <SizeRulesFields
+            {...fieldProps}
+            title={t('sizeRules.clearances')}
+            rules={CLEARANCE_RULES}
+          />
+          <SizeRulesFields
+            {...fieldProps}
+            title={t('sizeRules.thresholds')}
+            rules={THRESHOLD_RULES}
+          />
+          {!isDefault && !isReadOnly && (
+            <Button
+              variant="text"
+              icon="rotate-ccw"
+              label={t('projectForm.resetSizeRules')}
+              onPress={() => loadDefaults(SIZE_RULE_FIELDS)}
+            />
+          )}
+        </>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,47 @@
+import {useWatch} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {useReadingController} from 'common/ReadingInput/useReadingController';
+import {CLEARANCE_RULES} from 'common/SizeRulesFields/ruleGroups';
+import {SIZE_RULE_FIELDS, getSizeRules} from 'domain/sizeRules';
+import {useSettings} from 'hooks/useSettings';
+
+/** Connects the form's clearances and thresholds to the keypad and the meter. */
+export function useSizeRuleInput(form) {
+  const {t} = useTranslation();
+  const settings = useSettings();
+  const watchedValues = useWatch({
+    control: form.control,
+    name: SIZE_RULE_FIELDS,
+  });
+
+  function getLabel(rule) {
+    return CLEARANCE_RULES.includes(rule)
+      ? t(`sizes.${rule}`)
+      : t(`sizeRules.${rule}`);
+  }
+
+  function setRule(rule, valueMm) {
+    form.setValue(rule, valueMm, {shouldDirty: true});
+  }
+
+  const controller = useReadingController({
+    fields: SIZE_RULE_FIELDS,
+    getKind: () => 'sizeRule',
+    getValue: form.getValues,
+    getLabel,
+    onCommit: setRule,
+  });
+
+  /** Replaces `rules` with their values in Settings for the form's context. */
+  function loadDefaults(rules) {
+    controller.hideKeypad();
+    controller.clearHistory();
+    const defaults = getSizeRules(settings, form.getValues('context'));
+    rules.forEach(rule => setRule(rule, defaults[rule]));
+  }
+
+  const values = Object.fromEntries(
+    SIZE_RULE_FIELDS.map((rule, index) => [rule, watchedValues[index]]),
+  );
+  return {controller, values, getLabel, loadDefaults};
+}
