@@ -1,4 +1,5 @@
 import {NavigationContext} from '@react-navigation/native';
+import {dequal} from 'dequal';
 import {useCallback, useContext, useEffect, useMemo, useState} from 'react';
 import {useStore} from './useStore';
 
@@ -20,6 +21,7 @@ export function useStoreQuery(query, ...args) {
   useEffect(() => {
     let runCount = 0;
     let isStale = false;
+    let lastOutcome;
 
     async function runQuery() {
       isStale = false;
@@ -29,7 +31,9 @@ export function useStoreQuery(query, ...args) {
         data => ({data, error: null}),
         error => ({error}),
       );
-      if (runNumber === runCount) {
+      // An equal result keeps its identity, so that nothing re-renders.
+      if (runNumber === runCount && !dequal(outcome, lastOutcome)) {
+        lastOutcome = outcome;
         setState(previous => ({...previous, ...outcome}));
       }
     }

@@ -1,5 +1,6 @@
 import {LaserHelp} from 'components/LaserHelp/LaserHelp';
 import {Licences} from 'components/Licences/Licences';
+import {OpeningEditor} from 'components/OpeningEditor/OpeningEditor';
 import {ProjectDetail} from 'components/ProjectDetail/ProjectDetail';
 import {ProjectForm} from 'components/ProjectForm/ProjectForm';
 import {ProjectList} from 'components/ProjectList/ProjectList';
@@ -17,6 +18,7 @@ export const SCREENS = {
   [ROUTES.ProjectForm]: () => ProjectForm,
   [ROUTES.ProjectDetail]: () => ProjectDetail,
   [ROUTES.SiteCheck]: () => SiteCheck,
+  [ROUTES.OpeningEditor]: () => OpeningEditor,
   [ROUTES.Settings]: () => Settings,
   [ROUTES.LaserHelp]: () => LaserHelp,
   [ROUTES.Licences]: () => Licences,

@@ -45,10 +45,10 @@ export function createReadingController(getOptions) {
   function storeValue(field, valueMm, details) {
     const {getValue, onCommit, haptics} = getOptions();
     const previousMm = getValue(field) ?? null;
-    const undo = onCommit(field, valueMm);
+    const revert = onCommit(field, valueMm);
     haptics.vibrateSuccess();
     setState({
-      history: [...state.history, {field, previousMm, undo}],
+      history: [...state.history, {field, previousMm, revert}],
       message: {type: 'stored', field, valueMm, previousMm, ...details},
       refusalCount: 0,
     });
@@ -187,8 +187,8 @@ export function createReadingController(getOptions) {
       return;
     }
     setKeypadText('');
-    if (typeof entry.undo === 'function') {
-      entry.undo();
+    if (typeof entry.revert === 'function') {
+      entry.revert();
     } else {
       getOptions().onCommit(entry.field, entry.previousMm);
     }

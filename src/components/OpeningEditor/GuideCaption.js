@@ -1,0 +1,35 @@
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useActiveField} from 'common/ReadingInput/useReadingController';
+import {Footnote, Heading} from 'common/Text/Text';
+import {hasMixedHeights} from 'domain/checkWindowSet';
+import {HEIGHT_FIELDS, WIDTH_FIELDS} from 'domain/readingFields';
+import {useStyles} from './styles';
+import {useOpeningResult} from './useOpeningResult';
+
+// Null stands for no active field.
+const SPAN_FIELDS = [null, ...WIDTH_FIELDS, ...HEIGHT_FIELDS];
+
+/** Names the active field and says where to measure it. */
+export function GuideCaption({controller}) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const {windowSet} = useOpeningResult();
+  const field = useActiveField(controller);
+  const needsFullSpan =
+    windowSet &&
+    hasMixedHeights(windowSet.elements) &&
+    SPAN_FIELDS.includes(field);
+  return (
+    <View style={styles.guideCaption}>
+      <Heading numberOfLines={1}>
+        {t(field ? `fields.${field}` : 'opening.guide.idleTitle')}
+      </Heading>
+      <Footnote>
+        {t(
+          `opening.guide.${needsFullSpan ? 'fullSpanOnly' : (field ?? 'idle')}`,
+        )}
+      </Footnote>
+    </View>
+  );
+}

@@ -1,0 +1,45 @@
+import {View, useWindowDimensions} from 'react-native';
+import {GuideCard} from './GuideCard';
+import {ReadingGrid} from './ReadingGrid';
+import {ReadingNotices} from './ReadingNotices';
+import {useStyles} from './styles';
+
+// From this window width, the guide fits beside the grid and the side panel.
+const WIDE_WINDOW_WIDTH = 1024;
+
+export function MeasuringSection({
+  openingId,
+  controller,
+  actions,
+  isReadOnly,
+  isLaserMode,
+  onLaserModeChange,
+}) {
+  const styles = useStyles();
+  const isWide =
+    useWindowDimensions().width >= WIDE_WINDOW_WIDTH && !isReadOnly;
+  return (
+    <>
+      <View style={[styles.measuring, isWide && styles.wideMeasuring]}>
+        {!isReadOnly && (
+          <GuideCard
+            controller={controller}
+            isWide={isWide}
+            isLaserMode={isLaserMode}
+            onLaserModeChange={onLaserModeChange}
+          />
+        )}
+        <ReadingGrid
+          controller={controller}
+          isReadOnly={isReadOnly}
+          style={isWide && styles.wideGrid}
+        />
+      </View>
+      <ReadingNotices
+        openingId={openingId}
+        actions={actions}
+        isReadOnly={isReadOnly}
+      />
+    </>
+  );
+}

@@ -1,0 +1,29 @@
+import {useCallback} from 'react';
+import {View} from 'react-native';
+import {AttachmentList} from 'components/OpeningMedia/AttachmentList';
+import {PhotoStrip} from 'components/OpeningMedia/PhotoStrip';
+import {useStyles} from './styles';
+
+export function MediaSection({
+  ref,
+  openingId,
+  units,
+  controller,
+  actions,
+  isReadOnly,
+}) {
+  const styles = useStyles();
+  // Android may end the process while the camera is open, so store first.
+  const ensureOpeningStored = useCallback(() => {
+    controller.commitPending();
+    return actions.ensureStored();
+  }, [controller, actions]);
+
+  const mediaProps = {openingId, isReadOnly, ensureOpeningStored};
+  return (
+    <View ref={ref} collapsable={false} style={styles.section}>
+      <PhotoStrip {...mediaProps} units={units} />
+      <AttachmentList {...mediaProps} />
+    </View>
+  );
+}

@@ -1,0 +1,34 @@
+import {useTranslation} from 'react-i18next';
+import {Header} from 'common/Header/Header';
+import {QueryState} from 'common/QueryState/QueryState';
+import {Screen} from 'common/Screen/Screen';
+import {useStoreQuery} from 'hooks/useStoreQuery';
+import {getProject} from 'store/projects/queries';
+import {OpeningForm} from './OpeningForm';
+import {useOpeningDraft} from './useOpeningDraft';
+
+export function OpeningEditor({route}) {
+  const {t} = useTranslation();
+  const projectQuery = useStoreQuery(getProject, route.params.projectId);
+  const draftQuery = useOpeningDraft(route.params);
+
+  if (!projectQuery.data || !draftQuery.data) {
+    return (
+      <Screen>
+        <Header />
+        <QueryState
+          query={projectQuery.data ? draftQuery : projectQuery}
+          notFoundTitle={t('opening.notFound')}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <OpeningForm
+      key={draftQuery.data.opening.id}
+      project={projectQuery.data}
+      draft={draftQuery.data}
+      onLoadOpening={draftQuery.loadOpening}
+    />
+  );
+}

@@ -1,0 +1,153 @@
+import {useEffect, useEffectEvent, useRef} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Header} from 'common/Header/Header';
+import {QueryState} from 'common/QueryState/QueryState';
+import {ReadingDock} from 'common/ReadingInput/ReadingDock';
+import {ReadingScrollView} from 'common/ReadingInput/ReadingScrollView';
+import {Screen} from 'common/Screen/Screen';
+import {READING_FIELDS} from 'domain/readingFields';
+import {isReadOnly as isProjectReadOnly} from 'domain/statusTransitions';
+import {useIsTablet} from 'hooks/useIsTablet';
+import {useLaserMode} from 'hooks/useLaserMode';
+import {DetailsSection} from './DetailsSection';
+import {EditorHeader} from './EditorHeader';
+import {EditorNotices} from './EditorNotices';
+import {MeasuringSection} from './MeasuringSection';
+import {MediaSection} from './MediaSection';
+import {OpeningResultProvider} from './OpeningResultProvider';
+import {OrderSection} from './OrderSection';
+import {ResultPanel} from './ResultPanel';
+import {ResultSummary} from './ResultSummary';
+import {useStyles} from './styles';
+import {useOpeningForm} from './useOpeningForm';
+import {useOpeningNavigation} from './useOpeningNavigation';
+import {useOpeningReadings} from './useOpeningReadings';
+
+/** One visit to one opening. */
+export function OpeningForm({project, draft, onLoadOpening}) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const isTablet = useIsTablet();
+  const isReadOnly = isProjectReadOnly(project);
+  const [isLaserMode, setIsLaserMode] = useLaserMode({isReadOnly});
+  const {form, actions, saveError, isDeleted} = useOpeningForm(draft);
+  const {control} = form;
+  const controller = useOpeningReadings({
+    control,
+    actions,
+    units: project.units,
+    isLaserMode,
+  });
+  const exits = useOpeningNavigation({
+    opening: draft.opening,
+    form,
+    actions,
+    controller,
+    hasSaveError: Boolean(saveError) && !isDeleted,
+    onLoadOpening,
+  });
+
+  const scrollViewRef = useRef(null);
+  const detailsRef = useRef(null);
+  const mediaRef = useRef(null);
+
+  function showDetails() {
+    controller.hideKeypad();
+    scrollViewRef.current.scrollToView(detailsRef.current);
+  }
+
+  const focusInitialField = useEffectEvent(() => {
+    const isMeasuring = draft.isNew && isLaserMode;
+    const field = draft.focusField ?? (isMeasuring ? READING_FIELDS[0] : null);
+    if (field === 'label') {
+      scrollViewRef.current.scrollToView(detailsRef.current);
+    } else if (field === 'photos') {
+      scrollViewRef.current.scrollToView(mediaRef.current);
+    } else if (field && !isReadOnly) {
+      controller.focusField(field);
+    }
+  });
+  useEffect(() => focusInitialField(), []);
+
+  if (isDeleted) {
+    return (
+      <Screen>
+        <Header />
+        <QueryState
+          query={{data: null}}
+          notFoundTitle={t('opening.notFound')}
+        />
+      </Screen>
+    );
+  }
+
+  const openingId = draft.opening.id;
+  const onNextOpening = isReadOnly ? null : exits.startNextOpening;
+  return (
+    <OpeningResultProvider
+      control={control}
+      project={project}
+      openingId={openingId}>
+      <View style={styles.columns}>
+        <Screen>
+          <EditorHeader
+            control={control}
+            controller={controller}
+            exits={exits}
+            onTitlePress={showDetails}
+          />
+          <EditorNotices
+            project={project}
+            saveError={saveError}
+            onRetry={actions.save}
+          />
+          <ReadingScrollView
+            ref={scrollViewRef}
+            controller={controller}
+            hasBottomInset={isTablet}
+            contentContainerStyle={styles.content}>
+            <MeasuringSection
+              openingId={openingId}
+              controller={controller}
+              actions={actions}
+              isReadOnly={isReadOnly}
+              isLaserMode={isLaserMode}
+              onLaserModeChange={setIsLaserMode}
+            />
+            <DetailsSection
+              ref={detailsRef}
+              control={control}
+              actions={actions}
+              siblings={draft.siblings}
+              isReadOnly={isReadOnly}
+            />
+            <MediaSection
+              ref={mediaRef}
+              openingId={openingId}
+              units={project.units}
+              controller={controller}
+              actions={actions}
+              isReadOnly={isReadOnly}
+            />
+            <OrderSection
+              control={control}
+              actions={actions}
+              exits={exits}
+              isReadOnly={isReadOnly}
+            />
+          </ReadingScrollView>
+          <ReadingDock controller={controller}>
+            {!isTablet && (
+              <ResultSummary
+                controller={controller}
+                onNextOpening={onNextOpening}
+              />
+            )}
+          </ReadingDock>
+        </Screen>
+        {isTablet && <ResultPanel onNextOpening={onNextOpening} />}
+      </View>
+    </OpeningResultProvider>
+  );
+}

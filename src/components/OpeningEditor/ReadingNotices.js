@@ -1,0 +1,27 @@
+import {useTranslation} from 'react-i18next';
+import {Notice} from 'common/Notice/Notice';
+import {useLengthFormat} from 'hooks/useLengthFormat';
+import {describeHint} from 'localization/describeWarning';
+import {useOpeningResult} from './useOpeningResult';
+
+/** The hints about this opening's readings. */
+export function ReadingNotices({actions, isReadOnly}) {
+  const {t} = useTranslation();
+  const {project, hints} = useOpeningResult();
+  const lengthFormat = useLengthFormat(project.units);
+  return (
+    <>
+      {hints.map((hint, index) => (
+        <Notice
+          key={index}
+          tone="info"
+          {...describeHint(t, hint, lengthFormat)}
+          actionLabel={
+            hint.code === 'copied' && !isReadOnly && t('opening.confirmCopied')
+          }
+          onAction={() => actions.changeValues({copiedFields: []})}
+        />
+      ))}
+    </>
+  );
+}

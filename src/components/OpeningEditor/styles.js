@@ -1,0 +1,48 @@
+import {createThemedStyles} from 'theme/createThemedStyles';
+
+export const useStyles = createThemedStyles(({colors, radii, spacing}) => ({
+  fill: {flex: 1},
+  columns: {flex: 1, flexDirection: 'row'},
+  content: {maxWidth: '100%', paddingTop: 0},
+  section: {gap: spacing.md},
+  group: {gap: spacing.xs},
+  fieldRow: {flexDirection: 'row', gap: spacing.sm},
+  roomField: {flex: 2},
+  pinnedNotice: {marginHorizontal: spacing.lg, marginBottom: spacing.sm},
+
+  measuring: {gap: spacing.sm},
+  wideMeasuring: {flexDirection: 'row', gap: spacing.lg},
+  grid: {gap: spacing.sm},
+  wideGrid: {flex: 1, justifyContent: 'space-between'},
+
+  guideCard: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+    backgroundColor: colors.surface,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radii.card,
+  },
+  wideGuideCard: {
+    width: 220,
+    flexDirection: 'column',
+    gap: 0,
+    paddingTop: spacing.md,
+  },
+  guideTexts: {flexGrow: 1, flexShrink: 1, alignSelf: 'stretch'},
+  // Room for two lines, so that the grid stays still when the field changes.
+  guideCaption: {flexGrow: 1, minHeight: 64, paddingTop: spacing.xs},
+  laserToggle: {borderTopWidth: 1, borderTopColor: colors.border},
+
+  nextOpeningButton: {marginHorizontal: spacing.lg},
+  resultDetails: {gap: spacing.sm},
+  resultRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+}));
