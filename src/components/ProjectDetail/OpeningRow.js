@@ -56,7 +56,8 @@ export const OpeningRow = memo(function OpeningRow({
             icon="ellipsis"
             size={20}
             color="textMuted"
-            label={t('openingRow.moreActions', {label: opening.label})}
+            label={t('openingRow.actions')}
+            accessibilityHint={opening.label}
             onPress={() => onOpenMenu(opening.id)}
           />
           <Pressable

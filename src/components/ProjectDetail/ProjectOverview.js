@@ -1,12 +1,12 @@
 import {useState} from 'react';
 import {View, useWindowDimensions} from 'react-native';
 import {Screen} from 'common/Screen/Screen';
+import {SidePanel} from 'common/SidePanel/SidePanel';
 import {ActionBar} from './ActionBar';
 import {OpeningList} from './OpeningList';
 import {ProjectHeader} from './ProjectHeader';
 import {ProjectIntro} from './ProjectIntro';
 import {ProjectSummary} from './ProjectSummary';
-import {SidePanel} from './SidePanel';
 import {useStyles} from './styles';
 import {useStatusChange} from './useStatusChange';
 
@@ -48,7 +48,11 @@ export function ProjectOverview({project, openings, contentRevision}) {
               onChangeStatus={changeStatus}
             />
           }
-          footer={hasSidePanel ? null : summary}
+          footer={
+            hasSidePanel ? null : (
+              <View style={styles.listFooter}>{summary}</View>
+            )
+          }
           onScroll={offset => setIsScrolled(offset > NAME_SCROLL_OFFSET)}
         />
         <ActionBar

@@ -4,14 +4,6 @@ export const useStyles = createThemedStyles(
   ({colors, radii, sizes, spacing}) => ({
     columns: {flex: 1, flexDirection: 'row'},
     growing: {flex: 1},
-    sidePanel: {
-      flexGrow: 0,
-      width: sizes.sidePanelWidth,
-      paddingHorizontal: spacing.sm,
-      backgroundColor: colors.surface,
-      borderLeftWidth: 1,
-      borderLeftColor: colors.border,
-    },
     listContent: {
       width: '100%',
       maxWidth: sizes.contentMaxWidth,
@@ -71,7 +63,8 @@ export const useStyles = createThemedStyles(
       marginTop: spacing.xs,
     },
 
-    summary: {gap: spacing.lg, padding: spacing.lg},
+    listFooter: {padding: spacing.lg},
+    summary: {gap: spacing.lg},
     summarySection: {gap: spacing.xs},
     tableRow: {flexDirection: 'row', gap: spacing.md},
 

@@ -58,7 +58,8 @@ export const SwipeableProjectCard = memo(function SwipeableProjectCard({
         icon="ellipsis"
         size={20}
         color="textMuted"
-        label={t('projectList.moreActions', {name: project.name})}
+        label={t('common.moreActions')}
+        accessibilityHint={project.name}
         onPress={openMenu}
         style={styles.menuButton}
       />

@@ -7,7 +7,6 @@ export default {
     filter: 'Filter by status',
     filterOption: '{{status}} {{total}}',
     all: 'All',
-    moreActions: 'More actions for {{name}}',
     openingsWithWarnings_one: '{{count}} opening with warnings',
     openingsWithWarnings_other: '{{count}} openings with warnings',
     empty: {
@@ -118,7 +117,7 @@ export default {
   openingRow: {
     setSize: 'Set {{size}}',
     copied: 'Copied',
-    moreActions: 'More actions for {{label}}',
+    actions: 'Opening actions',
     duplicate: 'Duplicate',
     duplicateDetail: 'With its readings and set, without photos',
     duplicated: 'Copy of {{label}} added at the end',
