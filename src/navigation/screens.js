@@ -1,3 +1,5 @@
+import {CompanyProfile} from 'components/CompanyProfile/CompanyProfile';
+import {DimensionLines} from 'components/DimensionLines/DimensionLines';
 import {LaserHelp} from 'components/LaserHelp/LaserHelp';
 import {Licences} from 'components/Licences/Licences';
 import {OpeningEditor} from 'components/OpeningEditor/OpeningEditor';
@@ -23,4 +25,6 @@ export const SCREENS = {
   [ROUTES.LaserHelp]: () => LaserHelp,
   [ROUTES.Licences]: () => Licences,
   [ROUTES.SetEditor]: () => SetEditor,
+  [ROUTES.DimensionLines]: () => DimensionLines,
+  [ROUTES.CompanyProfile]: () => CompanyProfile,
 };

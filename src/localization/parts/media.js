@@ -59,7 +59,6 @@ export default {
   dimensionLines: {
     title: 'Dimension lines',
     photoName: 'Photo with dimension lines',
-    lines: 'Lines',
     add: 'Add line',
     name: 'Line {{number}}',
     nameWithLabel: 'Line {{number}}: {{label}}',
@@ -68,7 +67,6 @@ export default {
     selectHint: 'Tap a line to move, label or delete it.',
     readOnlyTitle: 'This project is closed',
     readOnlyHint: 'Reopen it to change the lines.',
-    none: 'This photo has no dimension lines.',
     noLabel: 'No label',
     changeLabel: 'Change label: {{label}}',
     labelTitle: 'What does this line show?',

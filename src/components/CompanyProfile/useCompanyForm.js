@@ -1,0 +1,53 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
+import {useForm} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {showToast} from 'common/Toast/showToast';
+import {companyProfileSchema} from 'domain/schemas';
+import {useDiscardGuard} from 'hooks/useDiscardGuard';
+import {useSettings} from 'hooks/useSettings';
+import {useStore} from 'hooks/useStore';
+import {saveCompanyProfile} from 'store/settings/companyProfile';
+import {useLogoDraft} from './useLogoDraft';
+
+const resolver = zodResolver(companyProfileSchema);
+
+export function useCompanyForm() {
+  const {t} = useTranslation();
+  const store = useStore();
+  const navigation = useNavigation();
+  const settings = useSettings();
+  const logo = useLogoDraft(settings.logoPath);
+  const [saveError, setSaveError] = useState(null);
+  const {control, formState, handleSubmit} = useForm({
+    resolver,
+    mode: 'onChange',
+    defaultValues: {
+      companyName: settings.companyName ?? '',
+      surveyorName: settings.surveyorName ?? '',
+      contactDetails: settings.contactDetails ?? '',
+    },
+  });
+  const allowLeave = useDiscardGuard(formState.isDirty || logo.isDirty);
+
+  async function saveProfile(values) {
+    setSaveError(null);
+    try {
+      await saveCompanyProfile(store, {...values, ...logo.values});
+    } catch (error) {
+      setSaveError(error);
+      return;
+    }
+    showToast(t('companyProfile.saved'));
+    allowLeave();
+    navigation.goBack();
+  }
+
+  return {
+    control,
+    logo,
+    saveError,
+    submitForm: () => handleSubmit(saveProfile)(),
+  };
+}

@@ -1,0 +1,47 @@
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Chip} from 'common/Chip/Chip';
+import {useStyles} from './styles';
+
+export function LineChips({editor, describeLine, isReadOnly, isWrapping}) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const {lines, selectedIndex} = editor;
+
+  function renderChip(line, index) {
+    const number = index + 1;
+    const label = describeLine(line);
+    const name = t(
+      label ? 'dimensionLines.nameWithLabel' : 'dimensionLines.name',
+      {
+        number,
+        label,
+      },
+    );
+    const isSelected = index === selectedIndex;
+    return (
+      <Chip
+        key={index}
+        label={label ?? name}
+        aria-label={name}
+        isSelected={isSelected}
+        isDisabled={isReadOnly}
+        onPress={() => editor.selectLine(isSelected ? null : index)}
+      />
+    );
+  }
+
+  return (
+    <View style={[styles.chips, isWrapping && styles.wrappingChips]}>
+      {!isReadOnly && (
+        <Chip
+          icon="plus"
+          color="accentText"
+          label={t('dimensionLines.add')}
+          onPress={editor.addDefaultLine}
+        />
+      )}
+      {lines.map(renderChip)}
+    </View>
+  );
+}
