@@ -19,7 +19,7 @@ import {FakePhotoViewer} from '../fakes/FakePhotoViewer';
 import {notifyPanel} from '../panel/panelEvents';
 import {createBlobUri} from './createBlobUri';
 import {chooseDocument, chooseImages} from './fileChooser';
-import {decodeImage, encodeJpeg} from './imageCodec';
+import {decodeImage, encodeImage} from './imageCodec';
 import {openStorage} from './openStorage';
 import {presentDocument} from './presentDocument';
 import {presentShareSheet} from './presentShareSheet';
@@ -71,7 +71,11 @@ export async function createPreviewServices({locale}) {
       onVibrate: kind => notifyPanel('vibrate', kind),
     }),
     imagePicker: createFakeImagePicker({fileSystem, permissions, chooseImages}),
-    imageResizer: createFakeImageResizer({fileSystem, decodeImage, encodeJpeg}),
+    imageResizer: createFakeImageResizer({
+      fileSystem,
+      decodeImage,
+      encodeImage,
+    }),
     keepAwake: createFakeKeepAwake(),
     locale: createFakeLocale({
       deviceLocales: locale ? [locale] : navigator.languages,

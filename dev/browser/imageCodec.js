@@ -3,13 +3,16 @@ export function decodeImage(bytes) {
 }
 
 /** Draws `image` at the given size. A canvas writes no EXIF data. */
-export async function encodeJpeg(image, {width, height, quality}) {
+export async function encodeImage(
+  image,
+  {width, height, quality, format = 'jpeg'},
+) {
   const canvas = new OffscreenCanvas(width, height);
   const context = canvas.getContext('2d');
   context.imageSmoothingQuality = 'high';
   context.drawImage(image, 0, 0, width, height);
   const blob = await canvas.convertToBlob({
-    type: 'image/jpeg',
+    type: `image/${format}`,
     quality: quality / 100,
   });
   return new Uint8Array(await blob.arrayBuffer());

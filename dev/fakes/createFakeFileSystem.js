@@ -117,6 +117,7 @@ export function createFakeFileSystem({
       return documentsDirectory;
     },
     cacheDirectory,
+    temporaryDirectory: cacheDirectory,
     makeDirectory,
     moveFile,
 

@@ -1,10 +1,10 @@
 /**
  * `decodeImage(bytes)` resolves an upright `{width, height}` image, and
- * `encodeJpeg(image, {width, height, quality})` resolves it as JPEG bytes.
+ * `encodeImage(image, {width, height, quality, format})` resolves its bytes.
  */
-export function createFakeImageResizer({fileSystem, decodeImage, encodeJpeg}) {
+export function createFakeImageResizer({fileSystem, decodeImage, encodeImage}) {
   return {
-    async resizeImage({path, maxEdge, quality}) {
+    async resizeImage({path, maxEdge, quality, format = 'jpeg'}) {
       if (!Number.isInteger(quality) || quality < 0 || quality > 100) {
         throw new Error(`quality must be an integer in 0..100: ${quality}`);
       }
@@ -12,8 +12,10 @@ export function createFakeImageResizer({fileSystem, decodeImage, encodeJpeg}) {
       const scale = Math.min(1, maxEdge / Math.max(image.width, image.height));
       const width = Math.max(1, Math.round(image.width * scale));
       const height = Math.max(1, Math.round(image.height * scale));
-      const bytes = await encodeJpeg(image, {width, height, quality});
-      const outputPath = fileSystem.createTemporaryPath('.jpg');
+      const bytes = await encodeImage(image, {width, height, quality, format});
+      const outputPath = fileSystem.createTemporaryPath(
+        format === 'png' ? '.png' : '.jpg',
+      );
       await fileSystem.writeBytes(outputPath, bytes);
       return {path: outputPath, width, height, size: bytes.length};
     },

@@ -1,4 +1,4 @@
-import {encodeJpeg} from '../browser/imageCodec';
+import {encodeImage} from '../browser/imageCodec';
 
 const THUMBNAIL_EDGE = 320;
 const JPEG_QUALITY = 80;
@@ -55,7 +55,7 @@ export async function drawPhoto({width, height, paletteIndex}) {
   drawRoom(context, WALL_PALETTES[paletteIndex % WALL_PALETTES.length]);
 
   const encodeAtScale = scale =>
-    encodeJpeg(canvas, {
+    encodeImage(canvas, {
       width: Math.round(width * scale),
       height: Math.round(height * scale),
       quality: JPEG_QUALITY,

@@ -54,7 +54,7 @@ export function createTestImageResizer({fileSystem}) {
   return createFakeImageResizer({
     fileSystem,
     decodeImage: readJpegSize,
-    encodeJpeg: (image, size) => createTestJpeg(size),
+    encodeImage: (image, size) => createTestJpeg(size),
   });
 }
 
