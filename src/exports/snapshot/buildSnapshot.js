@@ -1,3 +1,4 @@
+import {i18n} from 'localization/i18n';
 import {listDownloadingPaths} from 'store/files/listDownloadingPaths';
 import {getProjectContents} from 'store/projects/contents';
 import {requireRecord} from 'store/requireRecord';
@@ -61,10 +62,10 @@ async function buildCompany(storage, settings) {
 }
 
 /**
- * Reads everything that an export holds: `{exportedAt, contentRevision, company,
- * project, openings}`. The text is cleaned, each opening has its `evaluation`,
- * and each photo and attachment has a `file` (see locateFile). Writers only
- * format this object.
+ * Reads everything that an export holds: `{exportedAt, contentRevision,
+ * language, company, project, openings}`. The text is cleaned, each opening has
+ * its `evaluation`, and each photo and attachment has a `file` (see
+ * locateFile). Writers only format this object.
  */
 export async function buildSnapshot(store, projectId) {
   const contents = requireRecord(
@@ -72,6 +73,7 @@ export async function buildSnapshot(store, projectId) {
     'project',
     projectId,
   );
+  const settings = await getSettings(store);
   const storage = {
     fileSystem: store.fileSystem,
     downloadingPaths: new Set(await listDownloadingPaths(store)),
@@ -83,7 +85,8 @@ export async function buildSnapshot(store, projectId) {
   return {
     exportedAt: store.clock.getTime(),
     contentRevision: contents.contentRevision,
-    company: await buildCompany(storage, await getSettings(store)),
+    language: settings.reportLanguage ?? i18n.language,
+    company: await buildCompany(storage, settings),
     project: cleanFields(contents.project, ['name', 'client', 'site', 'notes']),
     openings,
   };

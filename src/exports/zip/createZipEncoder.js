@@ -1,11 +1,5 @@
 import JSZip from 'jszip';
-
-const MS_PER_MINUTE = 60 * 1000;
-
-// ZIP timestamps are local time, but JSZip writes the UTC fields of its date.
-function createLocalDate(time) {
-  return new Date(time - new Date(time).getTimezoneOffset() * MS_PER_MINUTE);
-}
+import {shiftToLocalTime} from '../localTime';
 
 const waitForImmediate = () => new Promise(resolve => setImmediate(resolve));
 
@@ -21,7 +15,7 @@ export function createZipEncoder(job, entryNames) {
     binary: true,
     optimizedBinaryString: true,
     createFolders: false,
-    date: createLocalDate(job.services.clock.getTime()),
+    date: shiftToLocalTime(job.services.clock.getTime()),
   };
   for (const name of entryNames) {
     const content = new Promise(resolve => resolversByName.set(name, resolve));
