@@ -11,9 +11,10 @@ function readText(...segments) {
   return readFileSync(path.join(ROOT_DIRECTORY, ...segments), 'utf8');
 }
 
-// Joins hard-wrapped lines, so that paragraphs reflow on a narrow screen.
+// Drops rulers and joins hard-wrapped lines, so that the text reflows on a phone.
 function readLicenceText(...segments) {
   return readText(...segments)
+    .replace(/^[-=]{3,}\s*$/gm, '')
     .trim()
     .split(/\n\s*\n/)
     .map(paragraph => paragraph.trim().replace(/\s+/g, ' '))

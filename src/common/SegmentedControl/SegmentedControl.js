@@ -27,7 +27,7 @@ export function SegmentedControl({
             style={[styles.segment, isSelected && styles.selected]}>
             <ControlText
               color={isSelected ? 'text' : 'textMuted'}
-              style={[styles.label, isSelected && styles.selectedLabel]}>
+              style={styles.label}>
               {option.label}
             </ControlText>
           </Touchable>

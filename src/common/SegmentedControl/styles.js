@@ -23,7 +23,6 @@ export const useStyles = createThemedStyles(
       backgroundColor: colors.surface,
       boxShadow: `0 1px 3px ${colors.shadow}`,
     },
-    label: {textAlign: 'center'},
-    selectedLabel: {fontFamily: fonts.semiBold},
+    label: {textAlign: 'center', fontFamily: fonts.semiBold},
   }),
 );

@@ -23,15 +23,12 @@ export function LanguageRow({
     label: automaticLabel,
     detail: getLanguage(automaticCode).name,
   };
-  const languageName = getLanguage(value ?? automaticCode).name;
   return (
     <>
       <ListRow
         icon={icon}
         title={title}
-        value={languageName}
-        aria-label={title}
-        accessibilityValue={{text: languageName}}
+        value={getLanguage(value ?? automaticCode).name}
         onPress={() => setIsSheetVisible(true)}
       />
       <ChoiceSheet

@@ -1,3 +1,4 @@
+import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Header} from 'common/Header/Header';
 import {ReadingDock} from 'common/ReadingInput/ReadingDock';
@@ -10,11 +11,17 @@ import {SizeSettingsSection} from './SizeSettingsSection';
 import {useApplyOnLeave} from './useApplyOnLeave';
 import {useSizeSettings} from './useSizeSettings';
 
-export function Settings() {
+export function Settings({navigation}) {
   const {t} = useTranslation();
   const sizeSettings = useSizeSettings();
   const {controller, values, changeValues} = sizeSettings;
   useApplyOnLeave(sizeSettings);
+
+  // A covered field must not take the readings meant for the laser test.
+  useEffect(
+    () => navigation.addListener('blur', controller.hideKeypad),
+    [navigation, controller],
+  );
 
   return (
     <Screen>

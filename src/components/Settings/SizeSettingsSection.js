@@ -42,6 +42,7 @@ export function SizeSettingsSection({controller, values, onChange}) {
                 label={t(`settings.sizeRules.${rule}`)}
                 accessibleName={t(`settings.sizeRules.names.${field}`)}
                 valueMm={values[field]}
+                style={groupName === 'thresholds' && styles.wideField}
               />
             ))}
           </View>

@@ -120,10 +120,10 @@ export default {
     },
     test: {
       label: 'Test a reading',
-      placeholder: 'Tap here, then measure',
+      placeholder: 'Tap, then measure',
       hint: 'Nothing is saved.',
       waitingForEnter: 'Waiting for Enter from the meter.',
-      received: 'Text received',
+      received: 'Received',
       value: 'Value',
       ready: 'Your meter is ready',
       inferredUnit: {
