@@ -16,6 +16,7 @@ import {createFakePermissions} from '../fakes/createFakePermissions';
 import {createFakePreferences} from '../fakes/createFakePreferences';
 import {createFakeShareSheet} from '../fakes/createFakeShareSheet';
 import {FakePhotoViewer} from '../fakes/FakePhotoViewer';
+import {createFakeSyncStore} from '../fakes/sync/createFakeSyncStore';
 import {notifyPanel} from '../panel/panelEvents';
 import {createBlobUri} from './createBlobUri';
 import {chooseDocument, chooseImages} from './fileChooser';
@@ -92,6 +93,7 @@ export async function createPreviewServices({locale}) {
       fileSystem,
       presentSheet: presentShareSheet,
     }),
+    syncStore: createFakeSyncStore({fileSystem}),
   };
   return {services, storage};
 }

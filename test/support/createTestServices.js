@@ -8,6 +8,7 @@ import {createFakeKeepAwake} from '../../dev/fakes/createFakeKeepAwake';
 import {createFakeLocale} from '../../dev/fakes/createFakeLocale';
 import {createFakePermissions} from '../../dev/fakes/createFakePermissions';
 import {createFakePreferences} from '../../dev/fakes/createFakePreferences';
+import {createFakeSyncStore} from '../../dev/fakes/sync/createFakeSyncStore';
 import {
   createTestDocumentPicker,
   createTestDocumentViewer,
@@ -21,11 +22,13 @@ export const TEST_START_TIME = Date.UTC(2026, 2, 12, 9, 30);
 
 /**
  * Creates the services of one simulated phone, plus its `disk`. The clock is
- * stopped at TEST_START_TIME. `overrides` replaces whole services.
+ * stopped at TEST_START_TIME. Phones that share a `cloud` (createFakeCloud) sync
+ * with each other. `overrides` replaces whole services.
  */
 export function createTestServices({
   deviceLocale = 'en-GB',
   databaseBytes,
+  cloud,
   ...overrides
 } = {}) {
   const disk = createFakeDisk();
@@ -54,6 +57,7 @@ export function createTestServices({
     pdfRenderer: createTestPdfRenderer({fileSystem}),
     preferences: createFakePreferences({disk}),
     shareSheet: createTestShareSheet({fileSystem}),
+    syncStore: createFakeSyncStore({fileSystem, cloud}),
     ...overrides,
   };
 }
