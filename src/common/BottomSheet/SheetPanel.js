@@ -62,7 +62,7 @@ export function SheetPanel({
           color="textMuted"
           label={t('common.close')}
           onPress={onClose}
-          style={styles.close}
+          style={[styles.close, !title && styles.closeWithoutTitle]}
         />
       </Animated.View>
     </KeyboardAvoidingView>

@@ -17,6 +17,8 @@ export const useStyles = createThemedStyles(
       borderTopRightRadius: radii.sheet,
     },
     header: {
+      // Keeps the Close button off the content when there is no title.
+      minHeight: sizes.touchTarget,
       paddingTop: spacing.xl,
       paddingBottom: spacing.xs,
       paddingLeft: spacing.lg,
@@ -33,6 +35,7 @@ export const useStyles = createThemedStyles(
       borderRadius: radii.pill,
     },
     close: {position: 'absolute', top: spacing.lg, right: spacing.xs},
+    closeWithoutTitle: {top: spacing.xs},
     body: {flexGrow: 0, flexShrink: 1},
     content: {
       gap: spacing.md,

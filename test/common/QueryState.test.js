@@ -1,0 +1,24 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+import {QueryState} from 'common/QueryState/QueryState';
+import {renderWithProviders} from '../support/renderApp';
+
+test('a pending query shows the loading indicator', async () => {
+  await renderWithProviders(<QueryState query={{isLoading: true}} />);
+
+  expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
+});
+
+test('a failed query reloads on Retry', async () => {
+  const query = {error: new Error('I/O error'), reload: jest.fn()};
+  await renderWithProviders(<QueryState query={query} />);
+
+  fireEvent.press(screen.getByRole('button', {name: 'Retry'}));
+
+  expect(query.reload).toHaveBeenCalledTimes(1);
+});
+
+test('a query without a result says that the record is gone', async () => {
+  await renderWithProviders(<QueryState query={{data: null}} />);
+
+  expect(screen.getByText('No longer here')).toBeOnTheScreen();
+});
