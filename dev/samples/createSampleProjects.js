@@ -104,7 +104,7 @@ export function createSampleProjects(time) {
       context: 'new',
       status: 'active',
       editedAt: time - DAY_MS,
-      openings: generateOpenings({openingCount: 23, seed: 7}),
+      openings: generateOpenings({openingCount: 23, seed: 2}),
     },
     {
       name: 'School annex',
@@ -113,7 +113,7 @@ export function createSampleProjects(time) {
       status: 'active',
       units: 'cm',
       editedAt: time - 5 * DAY_MS,
-      openings: generateOpenings({openingCount: 48, seed: 2}),
+      openings: generateOpenings({openingCount: 48, seed: 12}),
     },
     {
       name: 'Bakery shopfront',
@@ -121,7 +121,7 @@ export function createSampleProjects(time) {
       site: '91 High Street',
       status: 'closed',
       editedAt: time - 28 * DAY_MS,
-      openings: generateOpenings({openingCount: 3, seed: 91}),
+      openings: generateOpenings({openingCount: 3, seed: 5}),
     },
   ];
 }

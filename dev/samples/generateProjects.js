@@ -22,7 +22,7 @@ function createRandomInteger(seed) {
   };
 }
 
-/** Returns fully measured windows, of which about one in five has a warning. */
+/** Returns fully measured windows, of which about one in four has a warning. */
 export function generateOpenings({openingCount, photos = [], seed = 1}) {
   const getInteger = createRandomInteger(seed);
   return Array.from({length: openingCount}, (_, index) => {
