@@ -30,6 +30,12 @@ export function ElementCard({editor, units, showsErrors, isReadOnly}) {
         onChange={editor.changeKind}
         isDisabled={isReadOnly}
       />
+      {/* Above the fields, where the keypad cannot cover it. */}
+      {showsErrors && !hasElementSize(element) && (
+        <FieldError
+          message={t('setEditor.sizeMissing', {number: selectedIndex + 1})}
+        />
+      )}
       <View>
         <View style={styles.fieldRow}>
           {ELEMENT_FIELDS.map(name => (
@@ -43,17 +49,14 @@ export function ElementCard({editor, units, showsErrors, isReadOnly}) {
               units={units}
               tone={showsErrors && element[name] === null ? 'error' : undefined}
               isReadOnly={isReadOnly}
-              style={name === 'bottomOffset' ? styles.offsetField : undefined}
+              style={
+                name === 'bottomOffset' ? styles.offsetField : styles.sizeField
+              }
             />
           ))}
         </View>
         {!isReadOnly && <ReadingSink controller={controller} />}
       </View>
-      {showsErrors && !hasElementSize(element) && (
-        <FieldError
-          message={t('setEditor.sizeMissing', {number: selectedIndex + 1})}
-        />
-      )}
       {!isReadOnly && elements.length > 1 && <ElementActions editor={editor} />}
       {element.kind !== 'fixed' && (
         <OperationPicker

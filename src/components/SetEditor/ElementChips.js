@@ -1,13 +1,14 @@
 import {useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, View} from 'react-native';
+import {ScrollView, useWindowDimensions, View} from 'react-native';
 import {Chip} from 'common/Chip/Chip';
 import {IconButton} from 'common/IconButton/IconButton';
 import {hasElementSize} from 'domain/drawing/layOutSet';
 import {useStyles} from './styles';
 
-// With more elements, Add element drops its text to leave room for the chips.
-const MAX_COUNT_WITH_LABEL = 2;
+// Add element drops its text when the chips need the room.
+const TYPICAL_CHIP_WIDTH = 90;
+const ADD_CHIP_AND_MARGINS_WIDTH = 180;
 // Part of the previous chip stays visible, to show that the row scrolls.
 const SCROLL_MARGIN = 56;
 
@@ -17,6 +18,12 @@ export function ElementChips({editor, showsErrors, isReadOnly}) {
   const scrollViewRef = useRef(null);
   const chipOffsetsRef = useRef([]);
   const {elements, selectedIndex, selectElement, addElement} = editor;
+  const {width, fontScale} = useWindowDimensions();
+  const isCrowded =
+    elements.length > 2 ||
+    (elements.length * TYPICAL_CHIP_WIDTH + ADD_CHIP_AND_MARGINS_WIDTH) *
+      fontScale >
+      width;
 
   function revealSelectedChip() {
     const offset = chipOffsetsRef.current[selectedIndex];
@@ -71,7 +78,7 @@ export function ElementChips({editor, showsErrors, isReadOnly}) {
         </View>
       </ScrollView>
       {!isReadOnly &&
-        (elements.length > MAX_COUNT_WITH_LABEL ? (
+        (isCrowded ? (
           <IconButton
             icon="plus"
             color="accentText"

@@ -1,7 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {FlatList} from 'react-native';
 import {Icon} from 'common/Icon/Icon';
-import {ListGroup} from 'common/List/ListGroup';
 import {ListRow} from 'common/List/ListRow';
 import {useLengthFormat} from 'hooks/useLengthFormat';
 import {describeOpening} from 'localization/describeOpening';
@@ -32,25 +31,23 @@ export function OpeningOptions({openings, newLabel, units, value, onChange}) {
   }
 
   return (
-    <ListGroup
+    <FlatList
       role="radiogroup"
       aria-label={t('setEditor.chooseOpening')}
-      style={styles.options}>
-      <FlatList
-        data={[NEW_OPENING_ITEM, ...openings]}
-        keyExtractor={item => String(item.id)}
-        renderItem={({item}) => (
-          <ListRow
-            {...describeItem(item)}
-            role="radio"
-            aria-checked={item.id === value}
-            trailing={
-              item.id === value && <Icon name="check" color="accentText" />
-            }
-            onPress={() => onChange(item.id)}
-          />
-        )}
-      />
-    </ListGroup>
+      style={styles.options}
+      data={[NEW_OPENING_ITEM, ...openings]}
+      keyExtractor={item => String(item.id)}
+      renderItem={({item}) => (
+        <ListRow
+          {...describeItem(item)}
+          role="radio"
+          aria-checked={item.id === value}
+          trailing={
+            item.id === value && <Icon name="check" color="accentText" />
+          }
+          onPress={() => onChange(item.id)}
+        />
+      )}
+    />
   );
 }

@@ -4,7 +4,6 @@ import {useForm, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button} from 'common/Button/Button';
-import {Card} from 'common/Card/Card';
 import {Header} from 'common/Header/Header';
 import {Notice} from 'common/Notice/Notice';
 import {ReadingDock} from 'common/ReadingInput/ReadingDock';
@@ -16,20 +15,18 @@ import {isReadOnly as isProjectReadOnly} from 'domain/statusTransitions';
 import {useIsTablet} from 'hooks/useIsTablet';
 import {useLaserMode} from 'hooks/useLaserMode';
 import {describeError} from 'localization/describeError';
+import {DrawingCard} from './DrawingCard';
 import {ElementCard} from './ElementCard';
 import {ElementChips} from './ElementChips';
 import {FitNotices} from './FitNotices';
 import {OpeningChoice} from './OpeningChoice';
 import {SetDetails} from './SetDetails';
 import {createFormValues, createNewOpening, setFormSchema} from './setDraft';
-import {SetDrawing} from './SetDrawing';
 import {SetResultBar} from './SetResultBar';
 import {SetSidePanel} from './SetSidePanel';
 import {useStyles} from './styles';
 import {useSetCommands} from './useSetCommands';
 import {useSetElements} from './useSetElements';
-
-const DRAWING_HEIGHT = 240;
 
 export function SetForm({project, openings, initialOpeningId}) {
   const {t} = useTranslation();
@@ -131,14 +128,7 @@ export function SetForm({project, openings, initialOpeningId}) {
           {/* Without an opening to start from, choosing one is the first step. */}
           {!initialOpeningId && openingChoice}
           {!isTablet && (
-            <Card style={styles.drawingCard}>
-              <SetDrawing
-                editor={editor}
-                frame={frame}
-                units={units}
-                height={DRAWING_HEIGHT}
-              />
-            </Card>
+            <DrawingCard editor={editor} frame={frame} units={units} />
           )}
           <ElementChips
             editor={editor}

@@ -3,12 +3,26 @@ import {Badge} from 'common/Badge/Badge';
 import {useIsKeypadVisible} from 'common/ReadingInput/useReadingController';
 import {ResultBar} from 'common/ResultBar/ResultBar';
 import {useLengthFormat} from 'hooks/useLengthFormat';
+import {describeWarning} from 'localization/describeWarning';
 
 export function SetResultBar({controller, check, frame, units}) {
   const {t} = useTranslation();
   const {formatSize} = useLengthFormat(units);
   const isKeypadVisible = useIsKeypadVisible(controller);
-  const badge = check?.warnings.length ? (
+  const isTooLarge = check?.warnings.length > 0;
+
+  function getDetail() {
+    if (isTooLarge) {
+      return check.warnings
+        .map(warning => describeWarning(t, warning).title)
+        .join(' · ');
+    }
+    return frame
+      ? t('setEditor.frame', {size: formatSize(frame).replace(/ /g, '\u00A0')})
+      : t('setEditor.notMeasured');
+  }
+
+  const badge = isTooLarge ? (
     <Badge
       tone="warning"
       icon="triangle-alert"
@@ -22,11 +36,8 @@ export function SetResultBar({controller, check, frame, units}) {
       title={t('sizes.setSize')}
       sizeText={check ? formatSize(check.size) : t('sizes.noSize')}
       units={check && units}
-      detail={
-        frame
-          ? t('setEditor.frame', {size: formatSize(frame)})
-          : t('setEditor.notMeasured')
-      }
+      detail={getDetail()}
+      detailColor={isTooLarge ? 'warningOnInverse' : undefined}
       badge={check?.spare && badge}
       isAboveKeypad={isKeypadVisible}
     />

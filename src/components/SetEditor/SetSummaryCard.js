@@ -5,7 +5,7 @@ import {OpeningThumbnail} from 'common/Drawing/OpeningThumbnail';
 import {Icon} from 'common/Icon/Icon';
 import {ListGroup} from 'common/List/ListGroup';
 import {ListRow} from 'common/List/ListRow';
-import {Caption, ControlText, Heading} from 'common/Text/Text';
+import {Caption, ControlText, Heading, Label} from 'common/Text/Text';
 import {evaluateOpening} from 'domain/evaluateOpening';
 import {useLengthFormat} from 'hooks/useLengthFormat';
 import {describeFit} from './describeFit';
@@ -25,32 +25,38 @@ export function SetSummaryCard({
 
   if (!windowSet) {
     return isReadOnly ? null : (
-      <ListGroup>
-        <ListRow
-          icon="columns-2"
-          title={t('setSummary.add')}
-          aria-label={t('setSummary.add')}
-          detail={t('setSummary.addDetail')}
-          onPress={onPress}
-        />
-      </ListGroup>
+      <View style={styles.summary}>
+        <Label>{t('setSummary.title')}</Label>
+        <ListGroup>
+          <ListRow
+            icon="columns-2"
+            title={t('setSummary.add')}
+            aria-label={t('setSummary.add')}
+            detail={t('setSummary.addDetail')}
+            onPress={onPress}
+          />
+        </ListGroup>
+      </View>
     );
   }
 
   const {set: check} = evaluateOpening(opening, project, windowSet);
   return (
-    <Card onPress={onPress} style={styles.summaryCard}>
-      <OpeningThumbnail opening={opening} elements={windowSet.elements} />
-      <View style={styles.fill}>
-        <ControlText numberOfLines={1}>{windowSet.name}</ControlText>
-        <Heading>{formatSizeWithUnit(check.size)}</Heading>
-        {describeFit(t, check).map(({tone, title}) => (
-          <Caption key={title} color={`${tone}Text`}>
-            {title}
-          </Caption>
-        ))}
-      </View>
-      <Icon name="chevron-right" color="textMuted" />
-    </Card>
+    <View style={styles.summary}>
+      <Label>{t('setSummary.title')}</Label>
+      <Card onPress={onPress} style={styles.summaryCard}>
+        <OpeningThumbnail opening={opening} elements={windowSet.elements} />
+        <View style={styles.fill}>
+          <ControlText numberOfLines={1}>{windowSet.name}</ControlText>
+          <Heading>{formatSizeWithUnit(check.size)}</Heading>
+          {describeFit(t, check).map(({tone, title}) => (
+            <Caption key={title} color={`${tone}Text`}>
+              {title}
+            </Caption>
+          ))}
+        </View>
+        <Icon name="chevron-right" color="textMuted" />
+      </Card>
+    </View>
   );
 }

@@ -20,8 +20,10 @@ export const useStyles = createThemedStyles(({colors, radii, spacing}) => ({
   },
 
   elementCard: {gap: spacing.md, padding: spacing.md},
-  fieldRow: {flexDirection: 'row', gap: spacing.sm},
-  offsetField: {flex: 1.3},
+  fieldRow: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
+  // On the narrowest phones the offset wraps, so that its label is not cut off.
+  sizeField: {minWidth: 84},
+  offsetField: {minWidth: 120},
   actionRow: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -30,8 +32,9 @@ export const useStyles = createThemedStyles(({colors, radii, spacing}) => ({
   alignAction: {flex: 1, alignItems: 'center'},
 
   details: {gap: spacing.md},
-  options: {flexShrink: 1},
+  options: {flexGrow: 0, flexShrink: 1, marginHorizontal: -spacing.lg},
   sizeRow: {flexDirection: 'row', gap: spacing.sm},
+  summary: {gap: spacing.xs},
   summaryCard: {
     flexDirection: 'row',
     alignItems: 'center',

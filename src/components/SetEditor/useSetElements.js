@@ -37,6 +37,7 @@ export function useSetElements({form, units, isLaserMode}) {
   function commitReading(name, valueMm) {
     const previousMm = getElements()[selectedIndex][name];
     updateSelected({[name]: valueMm ?? NEW_ELEMENT[name]});
+    // Keeps this `selectedIndex`, so Undo returns to the element of the reading.
     return function undoReading() {
       updateSelected({[name]: previousMm});
       setSelectedIndex(selectedIndex);

@@ -29,7 +29,7 @@ function buildElementNumber(element, box, index) {
   const pane = getPaneBox(box);
   const fontSize = NUMBER_FONT_SIZES.find(
     size =>
-      estimateTextWidth(text, size) <= box.width - 2 && size + 2 <= pane.height,
+      estimateTextWidth(text, size) <= pane.width && size + 2 <= pane.height,
   );
   if (!fontSize) {
     return [];

@@ -58,6 +58,7 @@ export default {
     },
   },
   setSummary: {
+    title: 'Set',
     add: 'Add set',
     addDetail: 'Several elements side by side in this opening',
   },
