@@ -68,6 +68,10 @@ export function createRecordReader({cloudModule, container, fileSystem}) {
       log = null;
       throw error;
     });
+    if (page.completePaths.length === 0) {
+      // Nothing has arrived, so the next call requests the downloads again.
+      requestedPaths.clear();
+    }
     return {
       records: page.records,
       cursor: log.getCursor(),

@@ -1,28 +1,11 @@
 import {RECORD_TYPES} from './recordTypes';
-import {versionTable} from './versions';
+import {listSubtreeVersions} from './versions';
 
 /** Returns the change that inserts or replaces the record `data`. */
 export function createSave(type, data, projectId) {
   const id = data[RECORD_TYPES[type].idField];
   const openingId = type === 'opening' ? id : (data.openingId ?? null);
   return {type, id, projectId, openingId, data};
-}
-
-const DESCENDANT_COLUMN_BY_TYPE = {project: 'projectId', opening: 'openingId'};
-
-function listLiveVersions(store, type, id) {
-  const column = DESCENDANT_COLUMN_BY_TYPE[type];
-  return column
-    ? versionTable.selectRecords(
-        store,
-        `WHERE ${column} = ? AND NOT isDeleted`,
-        [id],
-      )
-    : versionTable.selectRecords(
-        store,
-        'WHERE id = ? AND type = ? AND NOT isDeleted',
-        [id, type],
-      );
 }
 
 async function listFilePaths(store, versions, type) {
@@ -35,7 +18,9 @@ async function listFilePaths(store, versions, type) {
 
 /** Returns the change set that deletes a record, its descendants and their files. */
 export async function createDeletion(store, type, id) {
-  const versions = await listLiveVersions(store, type, id);
+  const versions = (await listSubtreeVersions(store, {type, id})).filter(
+    version => !version.isDeleted,
+  );
   return {
     changes: versions.map(version => ({
       type: version.type,

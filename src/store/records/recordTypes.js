@@ -3,12 +3,14 @@ import {openingOrderTable} from '../openingOrders/table';
 import {openingTable} from '../openings/table';
 import {photoTable} from '../photos/table';
 import {projectTable} from '../projects/table';
+import {conflictTable} from '../sync/conflictTable';
 import {listWindowSets} from '../windowSets/queries';
 import {createWindowSetStatements, windowSetTable} from '../windowSets/table';
 
 function defineRecordType(table, idField, fileFields = []) {
   return {
     idField,
+    fileFields,
     getFilePaths: data => fileFields.map(field => data[field]),
     createSaveStatements: data => [table.createUpsert(data)],
     createDeleteStatement: table.createDelete,
@@ -28,4 +30,5 @@ export const RECORD_TYPES = {
   },
   photo: defineRecordType(photoTable, 'id', ['filePath', 'thumbnailPath']),
   attachment: defineRecordType(attachmentTable, 'id', ['filePath']),
+  conflict: defineRecordType(conflictTable, 'id'),
 };

@@ -3,7 +3,14 @@ import {defineTable} from '../defineTable';
 export const versionTable = defineTable({
   name: 'recordVersions',
   keyColumns: ['id', 'type'],
-  columns: ['projectId', 'openingId', 'updatedAt', 'deviceId'],
+  columns: [
+    'projectId',
+    'openingId',
+    'generation',
+    'updatedAt',
+    'deviceId',
+    'maxUpdatedAt',
+  ],
   booleanColumns: ['isDeleted', 'isPending'],
   jsonColumns: ['basedOn'],
 });
@@ -21,17 +28,39 @@ export async function getVersions(store, records) {
 }
 
 /**
- * Returns the version of a local edit. It is later than `previous` whatever the
- * clock says. `basedOn` maps each device to its last edit in the ancestry.
+ * Returns the version of a local edit. It is later than every version of the
+ * record that this device has held, whatever the clock says. `basedOn` maps each
+ * device to its last edit in the ancestry. `generation` counts the deletions and
+ * re-creations, so it is odd for a tombstone.
  */
-export function createNextVersion(previous, {deviceId, time}) {
+export function createNextVersion(previous, {deviceId, time, isDeleted}) {
   if (!previous) {
-    return {updatedAt: time, deviceId, basedOn: {}, isPending: true};
+    const generation = isDeleted ? 1 : 0;
+    return {
+      generation,
+      updatedAt: time,
+      deviceId,
+      basedOn: {},
+      isPending: true,
+    };
   }
   return {
-    updatedAt: Math.max(time, previous.updatedAt + 1),
+    generation:
+      previous.generation + (previous.isDeleted === isDeleted ? 0 : 1),
+    updatedAt: Math.max(time, previous.maxUpdatedAt + 1),
     deviceId,
     basedOn: {...previous.basedOn, [previous.deviceId]: previous.updatedAt},
     isPending: true,
   };
+}
+
+/** Returns the version rows of a record and its descendants, deleted or not. */
+export function listSubtreeVersions(store, {type, id}) {
+  const column = {project: 'projectId', opening: 'openingId'}[type];
+  return column
+    ? versionTable.selectRecords(store, `WHERE ${column} = ?`, [id])
+    : versionTable.selectRecords(store, 'WHERE id = ? AND type = ?', [
+        id,
+        type,
+      ]);
 }
