@@ -1,0 +1,66 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Notice} from 'common/Notice/Notice';
+import {useStoreQuery} from 'hooks/useStoreQuery';
+import {listOpeningConflicts} from 'store/sync/conflicts';
+import {ReadingConflictSheet} from './ReadingConflictSheet';
+import {SetConflictSheet} from './SetConflictSheet';
+
+/**
+ * Offers the measurements that lost a sync conflict, one conflict at a time.
+ * `onRestore(changedReadings)` stores readings through the editor.
+ */
+export function ReadingConflictNotice({
+  openingId,
+  project,
+  readings,
+  onRestore,
+  style,
+}) {
+  const {t} = useTranslation();
+  const {data: conflicts = []} = useStoreQuery(listOpeningConflicts, openingId);
+  const [shownConflictId, setShownConflictId] = useState(null);
+  // The query keeps the previous opening's result while `openingId` changes.
+  const ownConflicts = conflicts.filter(
+    conflict => conflict.openingId === openingId,
+  );
+  if (ownConflicts.length === 0) {
+    return null;
+  }
+  // A conflict that arrives does not replace the one that is being compared.
+  const conflict =
+    ownConflicts.find(({id}) => id === shownConflictId) ?? ownConflicts[0];
+  const sheetProps = {
+    conflict,
+    project,
+    isVisible: conflict.id === shownConflictId,
+    onClose: () => setShownConflictId(null),
+  };
+
+  return (
+    <>
+      <Notice
+        tone="warning"
+        icon="history"
+        title={t(
+          conflict.readings
+            ? 'sync.conflicts.readingsNotice'
+            : 'sync.conflicts.setNotice',
+        )}
+        detail={t('sync.conflicts.noticeDetail')}
+        onPress={() => setShownConflictId(conflict.id)}
+        style={style}
+      />
+      {conflict.readings ? (
+        <ReadingConflictSheet
+          key={conflict.id}
+          {...sheetProps}
+          readings={readings}
+          onRestore={onRestore}
+        />
+      ) : (
+        <SetConflictSheet key={conflict.id} {...sheetProps} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,55 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {isReadOnly} from 'domain/statusTransitions';
+import {useLengthFormat} from 'hooks/useLengthFormat';
+import {useStore} from 'hooks/useStore';
+import {resolveConflict, restoreWindowSet} from 'store/sync/conflicts';
+import {ConflictSheet} from './ConflictSheet';
+import {VersionChoice} from './VersionChoice';
+
+export function SetConflictSheet({conflict, project, isVisible, onClose}) {
+  const {t} = useTranslation();
+  const store = useStore();
+  const {formatSize, formatLength} = useLengthFormat(project.units);
+  const [isRestored, setIsRestored] = useState(false);
+
+  function describeElement(element) {
+    const size = formatSize(element);
+    const offset = formatLength(element.bottomOffset);
+    return element.bottomOffset > 0
+      ? t('sync.conflicts.raisedElement', {size, offset})
+      : size;
+  }
+
+  async function applyChoice() {
+    await (isRestored ? restoreWindowSet : resolveConflict)(store, conflict);
+    onClose();
+  }
+
+  return (
+    <ConflictSheet
+      conflict={conflict}
+      title={t('sync.conflicts.setTitle')}
+      confirmLabel={t(
+        isRestored ? 'sync.conflicts.restoreSet' : 'sync.conflicts.keepSet',
+      )}
+      onConfirm={applyChoice}
+      isReadOnly={isReadOnly(project)}
+      isVisible={isVisible}
+      onClose={onClose}>
+      <VersionChoice
+        isCompact
+        label={t('sync.conflicts.elementSizes', {units: project.units})}
+        currentLines={
+          conflict.currentSet?.elements.map(describeElement) ?? [
+            t('sync.conflicts.noSet'),
+          ]
+        }
+        replacedLines={conflict.windowSet.elements.map(describeElement)}
+        isRestored={isRestored}
+        isDisabled={isReadOnly(project)}
+        onChange={setIsRestored}
+      />
+    </ConflictSheet>
+  );
+}

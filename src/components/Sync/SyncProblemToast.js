@@ -1,0 +1,23 @@
+import {useEffect, useRef} from 'react';
+import {useTranslation} from 'react-i18next';
+import {showToast} from 'common/Toast/showToast';
+import {useSync} from './useSync';
+
+// These do not pass by themselves, and the user may never open Settings.
+const BLOCKING_STATES = ['accountChanged', 'storageFull'];
+
+/** Reports each blocking state once per launch. */
+export function SyncProblemToast() {
+  const {t} = useTranslation();
+  const {state} = useSync().status;
+  const reportedStates = useRef(new Set());
+
+  useEffect(() => {
+    if (BLOCKING_STATES.includes(state) && !reportedStates.current.has(state)) {
+      reportedStates.current.add(state);
+      showToast(t(`sync.toasts.${state}`), {tone: 'warning'});
+    }
+  }, [state, t]);
+
+  return null;
+}
