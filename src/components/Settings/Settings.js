@@ -5,6 +5,7 @@ import {ReadingDock} from 'common/ReadingInput/ReadingDock';
 import {ReadingScrollView} from 'common/ReadingInput/ReadingScrollView';
 import {Screen} from 'common/Screen/Screen';
 import {AboutSection} from './AboutSection';
+import {DataSection} from './DataSection';
 import {GeneralSection} from './GeneralSection';
 import {SharingSection} from './SharingSection';
 import {SizeSettingsSection} from './SizeSettingsSection';
@@ -34,6 +35,7 @@ export function Settings({navigation}) {
           onChange={changeValues}
         />
         <SharingSection />
+        <DataSection />
         <AboutSection />
       </ReadingScrollView>
       <ReadingDock controller={controller} />

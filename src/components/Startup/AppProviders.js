@@ -6,6 +6,7 @@ import {
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
 import {ToastHost} from 'common/Toast/ToastHost';
+import {SyncProvider} from 'components/Sync/SyncProvider';
 import {ServicesContext} from 'hooks/useServices';
 import {ThemeProvider} from 'theme/ThemeProvider';
 import {RecoveryScreen} from './RecoveryScreen';
@@ -21,7 +22,7 @@ export function AppProviders({services, children}) {
             <ThemeProvider>
               <StartupGate>
                 <ErrorBoundary FallbackComponent={RecoveryScreen}>
-                  {children}
+                  <SyncProvider>{children}</SyncProvider>
                 </ErrorBoundary>
               </StartupGate>
               <ToastHost />

@@ -1,0 +1,15 @@
+import {useTranslation} from 'react-i18next';
+import {ListGroup} from 'common/List/ListGroup';
+import {SyncSettings} from 'components/Sync/SyncSettings';
+import {Section} from './Section';
+
+export function DataSection() {
+  const {t} = useTranslation();
+  return (
+    <Section title={t('settings.sections.data')}>
+      <ListGroup>
+        <SyncSettings />
+      </ListGroup>
+    </Section>
+  );
+}
