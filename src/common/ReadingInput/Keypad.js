@@ -1,17 +1,16 @@
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View, useWindowDimensions} from 'react-native';
+import {View} from 'react-native';
+import {useIsTablet} from 'hooks/useIsTablet';
 import {getDecimalSeparator} from 'localization/formatLength';
 import {KeypadKey} from './KeypadKey';
 import {useStyles} from './styles';
-
-const COMPACT_WINDOW_HEIGHT = 700;
 
 /** The app's own keypad: iOS hides its keyboard while a meter is connected. */
 export const Keypad = memo(function Keypad({controller, hasDecimalKey}) {
   const {t, i18n} = useTranslation();
   const styles = useStyles();
-  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  const isTablet = useIsTablet();
 
   const renderCharacter = (character, isDisabled) => (
     <KeypadKey
@@ -38,7 +37,7 @@ export const Keypad = memo(function Keypad({controller, hasDecimalKey}) {
     <View
       role="group"
       aria-label={t('readingInput.keypad')}
-      style={[styles.keypad, isCompact && styles.compactKeypad]}>
+      style={[styles.keypad, isTablet && styles.tabletKeypad]}>
       <View style={styles.digitBlock}>
         <View style={styles.keyRow}>{renderDigits('123')}</View>
         <View style={styles.keyRow}>{renderDigits('456')}</View>

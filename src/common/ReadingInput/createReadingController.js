@@ -231,7 +231,10 @@ export function createReadingController(getOptions) {
         : clearValue(),
     pressNext: afterCommit(focusNextField),
     pressPrevious: afterCommit(focusPreviousField),
-    hideKeypad: afterCommit(releaseFocus),
+    hideKeypad() {
+      setState({message: null});
+      afterCommit(releaseFocus)();
+    },
     readAsCentimetres: () =>
       storeValue(state.message.field, state.message.centimetreValueMm),
     undo,

@@ -1,10 +1,13 @@
 import {createThemedStyles} from 'theme/createThemedStyles';
+import {spacing} from 'theme/metrics';
 
 const KEY_GAP = 5;
 const KEYPAD_PADDING = 6;
 
+const getKeypadHeight = keyHeight => 4 * keyHeight + 3 * KEY_GAP + spacing.xxs;
+
 export const useStyles = createThemedStyles(
-  ({colors, fonts, radii, sizes, spacing, typography}) => ({
+  ({colors, fonts, radii, sizes, typography}) => ({
     viewport: {flex: 1},
 
     field: {
@@ -65,15 +68,13 @@ export const useStyles = createThemedStyles(
     statusText: {flex: 1, fontFamily: fonts.medium},
 
     keypad: {
-      height: 4 * 48 + 3 * KEY_GAP + KEYPAD_PADDING,
+      height: getKeypadHeight(sizes.touchTarget),
       flexDirection: 'row',
       gap: KEY_GAP,
       paddingHorizontal: KEYPAD_PADDING,
-      paddingBottom: KEYPAD_PADDING,
+      paddingBottom: spacing.xxs,
     },
-    compactKeypad: {
-      height: 4 * sizes.touchTarget + 3 * KEY_GAP + KEYPAD_PADDING,
-    },
+    tabletKeypad: {height: getKeypadHeight(sizes.mainAction)},
     digitBlock: {flex: 3.1, gap: KEY_GAP},
     keyRow: {flex: 1, flexDirection: 'row', gap: KEY_GAP},
     keyColumn: {flex: 1, gap: KEY_GAP},
