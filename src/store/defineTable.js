@@ -1,3 +1,5 @@
+import {queryAsJson} from './queryAsJson';
+
 /**
  * Returns the statements and the row conversion that all tables share.
  * `columns` are copied unchanged, `booleanColumns` are stored as 0 or 1, and
@@ -48,7 +50,11 @@ export function defineTable({
 
   /** `clause` follows the table name, and takes its values from `params`. */
   async function selectRecords(store, clause, params) {
-    const rows = await store.query(`SELECT * FROM ${name} ${clause}`, params);
+    const rows = await queryAsJson(store, {
+      sql: `SELECT * FROM ${name} ${clause}`,
+      columns: allColumns,
+      params,
+    });
     return rows.map(parseRow);
   }
 

@@ -41,7 +41,7 @@ export function SizeRulesFields({
               accessibleName={getLabel(field)}
               valueMm={values[field]}
               isReadOnly={isReadOnly}
-              style={{flexBasis: labelWidth + FIELD_PADDING}}
+              style={{minWidth: labelWidth + FIELD_PADDING}}
             />
           );
         })}

@@ -72,7 +72,7 @@ export function OpeningList({
         activationDistance={DRAG_ACTIVATION_DISTANCE}
         initialNumToRender={visibleRowCount}
         maxToRenderPerBatch={visibleRowCount}
-        windowSize={5}
+        windowSize={3}
         containerStyle={styles.growing}
         style={styles.growing}
         contentContainerStyle={styles.listContent}

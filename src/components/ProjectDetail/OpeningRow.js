@@ -11,6 +11,15 @@ import {useStyles} from './styles';
 
 const MOVE_OFFSETS = {moveUp: -1, moveDown: 1};
 
+// Each query returns new objects, although a reorder changes none of them.
+function arePropsEqual(previous, next) {
+  return Object.keys(next).every(name =>
+    name === 'opening'
+      ? JSON.stringify(previous.opening) === JSON.stringify(next.opening)
+      : previous[name] === next[name],
+  );
+}
+
 export const OpeningRow = memo(function OpeningRow({
   opening,
   units,
@@ -72,4 +81,4 @@ export const OpeningRow = memo(function OpeningRow({
       )}
     </View>
   );
-});
+}, arePropsEqual);

@@ -40,7 +40,7 @@ export function OpeningSummary({opening, units}) {
             </Caption>
           )}
           {set && (
-            <Label color="accentText">
+            <Label color="infoText">
               {t('openingRow.setSize', {size: formatSize(set.size)})}
             </Label>
           )}

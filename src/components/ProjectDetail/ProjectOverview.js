@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {View, useWindowDimensions} from 'react-native';
 import {Screen} from 'common/Screen/Screen';
 import {SidePanel} from 'common/SidePanel/SidePanel';
+import {ExportSheet} from 'components/ExportSheet/ExportSheet';
 import {ActionBar} from './ActionBar';
 import {OpeningList} from './OpeningList';
 import {ProjectHeader} from './ProjectHeader';
@@ -63,6 +64,11 @@ export function ProjectOverview({project, openings, contentRevision}) {
         />
       </Screen>
       {hasSidePanel && <SidePanel>{summary}</SidePanel>}
+      <ExportSheet
+        projectId={project.id}
+        isVisible={isExporting}
+        onClose={() => setIsExporting(false)}
+      />
     </View>
   );
 }

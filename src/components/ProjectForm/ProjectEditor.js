@@ -1,3 +1,4 @@
+import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Notice} from 'common/Notice/Notice';
 import {ReadingScrollView} from 'common/ReadingInput/ReadingScrollView';
@@ -16,6 +17,7 @@ export function ProjectEditor({project}) {
   const {t} = useTranslation();
   const {form, sizeRuleInput, save, saveError} = useProjectForm(project);
   const {control, formState} = form;
+  const scrollViewRef = useRef(null);
   const isClosed = project !== null && isReadOnly(project);
   const willSizesChange =
     project !== null &&
@@ -26,6 +28,7 @@ export function ProjectEditor({project}) {
   return (
     <>
       <ReadingScrollView
+        ref={scrollViewRef}
         controller={sizeRuleInput.controller}
         bottomOffset={SAVE_BAR_CLEARANCE}>
         {isClosed && (
@@ -51,6 +54,7 @@ export function ProjectEditor({project}) {
           isReadOnly={isClosed}
         />
         <SizeRulesSection
+          onExpanded={view => scrollViewRef.current?.scrollToView(view)}
           control={control}
           sizeRuleInput={sizeRuleInput}
           isReadOnly={isClosed}

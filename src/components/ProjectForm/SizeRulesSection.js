@@ -1,6 +1,7 @@
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import {Button} from 'common/Button/Button';
 import {Icon} from 'common/Icon/Icon';
 import {ListGroup} from 'common/List/ListGroup';
@@ -16,9 +17,18 @@ import {
   hasSameSizeRules,
 } from 'domain/sizeRules';
 import {useSettings} from 'hooks/useSettings';
+import {useStyles} from './styles';
 
-export function SizeRulesSection({control, sizeRuleInput, isReadOnly}) {
+/** Calls `onExpanded(view)` once its fields are laid out, for the form to scroll there. */
+export function SizeRulesSection({
+  control,
+  sizeRuleInput,
+  isReadOnly,
+  onExpanded,
+}) {
   const {t} = useTranslation();
+  const styles = useStyles();
+  const sectionRef = useRef(null);
   const settings = useSettings();
   const context = useWatch({control, name: 'context'});
   const [isExpanded, setIsExpanded] = useState(false);
@@ -34,7 +44,8 @@ export function SizeRulesSection({control, sizeRuleInput, isReadOnly}) {
   }
 
   return (
-    <>
+    <View ref={sectionRef} style={styles.section}>
+      {' '}
       <ListGroup>
         <ListRow
           icon="ruler"
@@ -55,7 +66,9 @@ export function SizeRulesSection({control, sizeRuleInput, isReadOnly}) {
         />
       </ListGroup>
       {isExpanded && (
-        <>
+        <View
+          onLayout={() => onExpanded(sectionRef.current)}
+          style={styles.section}>
           <SizeRulesFields
             {...fieldProps}
             title={t('sizeRules.clearances')}
@@ -74,8 +87,8 @@ export function SizeRulesSection({control, sizeRuleInput, isReadOnly}) {
               onPress={() => loadDefaults(SIZE_RULE_FIELDS)}
             />
           )}
-        </>
-      )}
-    </>
+        </View>
+      )}{' '}
+    </View>
   );
 }

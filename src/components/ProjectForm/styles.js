@@ -10,5 +10,6 @@ export const useStyles = createThemedStyles(({spacing}) => ({
     justifyContent: 'space-between',
     marginBottom: spacing.xs,
   },
+  section: {gap: spacing.md},
   saveBar: {flexDirection: 'column'},
 }));

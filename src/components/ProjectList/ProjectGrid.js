@@ -8,7 +8,9 @@ import {SwipeableProjectCard} from './SwipeableProjectCard';
 import {useGridLayout} from './useGridLayout';
 import {useWarningCounts} from './useWarningCounts';
 
-const getProjectId = project => project.id;
+// Keyed by index, so that a search updates the mounted cards. Mounting new ones,
+// each with its gesture handlers, is several times slower.
+const getCardKey = (project, index) => String(index);
 
 export function ProjectGrid({ref, projects, emptyState}) {
   const styles = useStyles();
@@ -25,7 +27,7 @@ export function ProjectGrid({ref, projects, emptyState}) {
     ({item: project}) => (
       <View style={[styles.cell, {width: `${100 / columnCount}%`}]}>
         <SwipeableProjectCard
-          project={project}
+          {...project}
           warningCount={warningCounts?.get(project.id) ?? 0}
           onOpenMenu={setMenuProject}
           onDelete={requestDeletion}
@@ -43,7 +45,7 @@ export function ProjectGrid({ref, projects, emptyState}) {
         ref={ref}
         data={projects}
         numColumns={columnCount}
-        keyExtractor={getProjectId}
+        keyExtractor={getCardKey}
         renderItem={renderCard}
         ListEmptyComponent={emptyState}
         initialNumToRender={rowCount}

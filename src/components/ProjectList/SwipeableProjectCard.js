@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {memo, useRef, useState} from 'react';
+import {memo, useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import {IconButton} from 'common/IconButton/IconButton';
@@ -8,17 +8,26 @@ import {DeleteAction} from './DeleteAction';
 import {ProjectCard} from './ProjectCard';
 import {useStyles} from './styles';
 
+/** Takes the project's fields as props, so that memo skips an unchanged card. */
 export const SwipeableProjectCard = memo(function SwipeableProjectCard({
-  project,
   warningCount,
   onOpenMenu,
   onDelete,
+  ...project
 }) {
   const {t} = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
   const swipeableRef = useRef(null);
-  const [isSwiped, setIsSwiped] = useState(false);
+  const [swipedId, setSwipedId] = useState(null);
+  const isSwiped = swipedId !== null;
+
+  // The list reuses a card for another project, which must not inherit the swipe.
+  useEffect(() => {
+    if (isSwiped && swipedId !== project.id) {
+      swipeableRef.current.close();
+    }
+  }, [isSwiped, project.id, swipedId]);
 
   // The touch that ends a swipe, or closes it again, is not a press on the card.
   function openProject() {
@@ -42,10 +51,13 @@ export const SwipeableProjectCard = memo(function SwipeableProjectCard({
     <Swipeable
       ref={swipeableRef}
       overshootRight={false}
-      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
-      onSwipeableClose={() => setIsSwiped(false)}
+      onSwipeableOpenStartDrag={() => setSwipedId(project.id)}
+      onSwipeableClose={() => setSwipedId(null)}
       renderRightActions={() => (
-        <DeleteAction isRevealed={isSwiped} onPress={requestDeletion} />
+        <DeleteAction
+          isRevealed={swipedId === project.id}
+          onPress={requestDeletion}
+        />
       )}
       containerStyle={styles.swipeable}
       childrenContainerStyle={styles.swipeable}>

@@ -1,5 +1,6 @@
 import {AppError} from 'domain/AppError';
 import {isReadOnly} from 'domain/statusTransitions';
+import {queryAsJson} from '../queryAsJson';
 import {requireRecord} from '../requireRecord';
 import {projectTable} from './table';
 
@@ -9,14 +10,17 @@ const LAST_EDITED_AT = `max(detailsEditedAt, coalesce((
   WHERE projectId = projects.id AND type != 'project'
   ORDER BY updatedAt DESC LIMIT 1), 0))`;
 
+const CARD_COLUMNS = ['id', 'name', 'client', 'site', 'status', 'isRecovered'];
+
 /** Returns what the project cards show, most recently edited first. */
 export async function listProjects(store) {
-  const rows = await store.query(
-    `SELECT id, name, client, site, status, isRecovered,
+  const rows = await queryAsJson(store, {
+    columns: [...CARD_COLUMNS, 'lastEditedAt', 'openingCount'],
+    sql: `SELECT ${CARD_COLUMNS.join(', ')},
        ${LAST_EDITED_AT} AS lastEditedAt,
        (SELECT count(*) FROM openings WHERE projectId = projects.id) AS openingCount
      FROM projects ORDER BY lastEditedAt DESC, id`,
-  );
+  });
   return rows.map(projectTable.parseRow);
 }
 

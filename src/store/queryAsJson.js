@@ -1,0 +1,13 @@
+/**
+ * Returns the rows of the SELECT `sql`, whose result has `columns`. SQLite packs
+ * them into one JSON text, which is several times faster to hand to JavaScript
+ * than a value per cell. json_group_array keeps the subquery's order.
+ */
+export async function queryAsJson(store, {sql, columns, params}) {
+  const pairs = columns.map(column => `'${column}', ${column}`).join(', ');
+  const [{rowsJson}] = await store.query(
+    `SELECT json_group_array(json_object(${pairs})) AS rowsJson FROM (${sql})`,
+    params,
+  );
+  return JSON.parse(rowsJson);
+}
