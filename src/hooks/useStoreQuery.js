@@ -5,6 +5,16 @@ import {useStore} from './useStore';
 
 const LOADING_STATE = {data: undefined, error: null};
 
+// A query may declare the `recordTypes` that it reads, so that it is not rerun
+// after each reading. Raw statements can change any table.
+function isAffected({recordTypes}, changes, {hasStatements}) {
+  return (
+    !recordTypes ||
+    hasStatements ||
+    changes.some(({type}) => recordTypes.includes(type))
+  );
+}
+
 /**
  * Runs `query(store, ...args)`, and again after each write. `query` is a stable
  * function and `args` are JSON values. When `args` change, `data` keeps the
@@ -45,8 +55,8 @@ export function useStoreQuery(query, ...args) {
       }
     }
 
-    const unsubscribeFromStore = store.subscribe(() => {
-      isStale = true;
+    const unsubscribeFromStore = store.subscribe((changes, details) => {
+      isStale ||= isAffected(query, changes, details);
       runIfVisible();
     });
     const unsubscribeFromFocus = navigation?.addListener('focus', runIfVisible);

@@ -40,7 +40,8 @@ export async function openStore(services) {
       return;
     }
     await database.executeBatch(batch);
-    subscribers.forEach(subscriber => subscriber(changes));
+    const hasStatements = statements.length > 0;
+    subscribers.forEach(subscriber => subscriber(changes, {hasStatements}));
     await removeScheduledFiles(services, removedFiles);
   }
 
@@ -71,7 +72,10 @@ export async function openStore(services) {
     discardFiles: paths =>
       runExclusively(() => removeScheduledFiles(services, paths)),
 
-    /** Calls `subscriber(changes)` after each write. Returns the unsubscriber. */
+    /**
+     * Calls `subscriber(changes, {hasStatements})` after each write, and returns
+     * the function that unsubscribes.
+     */
     subscribe(subscriber) {
       subscribers.add(subscriber);
       return () => subscribers.delete(subscriber);

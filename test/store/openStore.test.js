@@ -32,7 +32,7 @@ test('notifies a subscriber of a write', async () => {
   store.subscribe(subscriber);
   await updateOpening(store, openingId, {wMid: 1198});
   expect(subscriber.mock.calls).toMatchObject([
-    [[{type: 'opening', id: openingId}]],
+    [[{type: 'opening', id: openingId}], {hasStatements: false}],
   ]);
 });
 

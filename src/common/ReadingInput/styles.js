@@ -13,6 +13,7 @@ export const useStyles = createThemedStyles(
     field: {
       flex: 1,
       minWidth: 0,
+      justifyContent: 'space-between',
       paddingTop: spacing.xs,
       paddingBottom: spacing.xxs,
       paddingHorizontal: spacing.sm,

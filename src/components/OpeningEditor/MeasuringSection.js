@@ -1,4 +1,5 @@
 import {View, useWindowDimensions} from 'react-native';
+import {ConflictNotice} from './ConflictNotice';
 import {GuideCard} from './GuideCard';
 import {ReadingGrid} from './ReadingGrid';
 import {ReadingNotices} from './ReadingNotices';
@@ -20,6 +21,7 @@ export function MeasuringSection({
     useWindowDimensions().width >= WIDE_WINDOW_WIDTH && !isReadOnly;
   return (
     <>
+      <ConflictNotice openingId={openingId} actions={actions} />
       <View style={[styles.measuring, isWide && styles.wideMeasuring]}>
         {!isReadOnly && (
           <GuideCard
@@ -35,11 +37,7 @@ export function MeasuringSection({
           style={isWide && styles.wideGrid}
         />
       </View>
-      <ReadingNotices
-        openingId={openingId}
-        actions={actions}
-        isReadOnly={isReadOnly}
-      />
+      <ReadingNotices actions={actions} isReadOnly={isReadOnly} />
     </>
   );
 }

@@ -1,14 +1,21 @@
+import {useMemo} from 'react';
 import {SetSummaryCard} from 'components/SetEditor/SetSummaryCard';
 import {useOpeningResult} from './useOpeningResult';
 
-export function OpeningSetCard(cardProps) {
+export function OpeningSetCard({onPress, isReadOnly}) {
   const {opening, project, windowSet} = useOpeningResult();
-  return (
-    <SetSummaryCard
-      {...cardProps}
-      project={project}
-      opening={opening}
-      windowSet={windowSet}
-    />
+  // Without a set, the card does not depend on the readings.
+  const measuredOpening = windowSet && opening;
+  return useMemo(
+    () => (
+      <SetSummaryCard
+        project={project}
+        opening={measuredOpening}
+        windowSet={windowSet}
+        onPress={onPress}
+        isReadOnly={isReadOnly}
+      />
+    ),
+    [project, measuredOpening, windowSet, onPress, isReadOnly],
   );
 }

@@ -30,3 +30,4 @@ export async function getWindowSet(store, openingId) {
   const [windowSet] = await listWindowSets(store, [openingId]);
   return windowSet ?? null;
 }
+getWindowSet.recordTypes = ['windowSet'];

@@ -1,0 +1,20 @@
+import {ReadingConflictNotice} from 'components/Sync/ReadingConflictNotice';
+import {useOpeningResult} from './useOpeningResult';
+
+/** Offers readings that lost a sync conflict, and restores them through the form. */
+export function ConflictNotice({openingId, actions}) {
+  const {opening, project} = useOpeningResult();
+  const restoreReadings = readings =>
+    actions.changeValues({
+      ...readings,
+      copiedFields: opening.copiedFields.filter(field => !(field in readings)),
+    });
+  return (
+    <ReadingConflictNotice
+      openingId={openingId}
+      project={project}
+      readings={opening}
+      onRestore={restoreReadings}
+    />
+  );
+}
