@@ -6,7 +6,7 @@ import {ReadingNotices} from './ReadingNotices';
 import {useStyles} from './styles';
 
 // From this window width, the guide fits beside the grid and the side panel.
-const WIDE_WINDOW_WIDTH = 1024;
+const WIDE_WINDOW_WIDTH = 1120;
 
 export function MeasuringSection({
   openingId,

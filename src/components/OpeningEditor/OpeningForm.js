@@ -12,13 +12,14 @@ import {useIsTablet} from 'hooks/useIsTablet';
 import {useLaserMode} from 'hooks/useLaserMode';
 import {DetailsSection} from './DetailsSection';
 import {EditorHeader} from './EditorHeader';
-import {EditorNotices} from './EditorNotices';
 import {MeasuringSection} from './MeasuringSection';
 import {MediaSection} from './MediaSection';
 import {OpeningResultProvider} from './OpeningResultProvider';
 import {OrderSection} from './OrderSection';
+import {ReadOnlyNotice} from './ReadOnlyNotice';
 import {ResultPanel} from './ResultPanel';
 import {ResultSummary} from './ResultSummary';
+import {SaveFailureBar} from './SaveFailureBar';
 import {useStyles} from './styles';
 import {useOpeningForm} from './useOpeningForm';
 import {useOpeningNavigation} from './useOpeningNavigation';
@@ -97,16 +98,15 @@ export function OpeningForm({project, draft, onLoadOpening}) {
             exits={exits}
             onTitlePress={showDetails}
           />
-          <EditorNotices
-            project={project}
-            saveError={saveError}
-            onRetry={actions.save}
-          />
+          {saveError && (
+            <SaveFailureBar error={saveError} onRetry={actions.save} />
+          )}
           <ReadingScrollView
             ref={scrollViewRef}
             controller={controller}
             hasBottomInset={isTablet}
             contentContainerStyle={styles.content}>
+            {isReadOnly && <ReadOnlyNotice projectId={project.id} />}
             <MeasuringSection
               openingId={openingId}
               controller={controller}

@@ -1,10 +1,20 @@
 import {dequal} from 'dequal';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {View, useWindowDimensions} from 'react-native';
 import {ReadingField} from 'common/ReadingInput/ReadingField';
 import {SectionHeader} from 'common/SectionHeader/SectionHeader';
 import {useStyles} from './styles';
+
+// Two fields with five digits each, at the default text size.
+const PAIR_MIN_WIDTH = 160;
+
+// Four fields wrap as two pairs where their values would be clipped.
+function splitIntoClusters(readings) {
+  return readings.length === 4
+    ? [readings.slice(0, 2), readings.slice(2)]
+    : [readings];
+}
 
 function getTagKey({isCopied, isSmallest}) {
   if (isCopied) {
@@ -24,6 +34,8 @@ export const ReadingGroup = memo(function ReadingGroup({
 }) {
   const {t} = useTranslation();
   const styles = useStyles();
+  const minWidth =
+    PAIR_MIN_WIDTH * Math.min(useWindowDimensions().fontScale, 1.3);
   const spreadKey = name === 'others' ? 'opening.difference' : 'opening.spread';
   return (
     <View style={styles.group}>
@@ -31,20 +43,24 @@ export const ReadingGroup = memo(function ReadingGroup({
         title={`${t(`opening.groups.${name}`)} (${units})`}
         detail={spreadMm !== null && t(spreadKey, {value: spreadMm})}
       />
-      <View style={styles.fieldRow}>
-        {readings.map(({field, valueMm, tone, ...marks}) => (
-          <ReadingField
-            key={field}
-            controller={controller}
-            field={field}
-            label={t(`opening.shortFields.${field}`)}
-            accessibleName={t(`fields.${field}`)}
-            valueMm={valueMm}
-            units={units}
-            tone={tone}
-            tag={getTagKey(marks) && t(getTagKey(marks))}
-            isReadOnly={isReadOnly}
-          />
+      <View style={styles.clusters}>
+        {splitIntoClusters(readings).map((cluster, index) => (
+          <View key={index} style={[styles.fieldRow, styles.fill, {minWidth}]}>
+            {cluster.map(({field, valueMm, tone, ...marks}) => (
+              <ReadingField
+                key={field}
+                controller={controller}
+                field={field}
+                label={t(`opening.shortFields.${field}`)}
+                accessibleName={t(`fields.${field}`)}
+                valueMm={valueMm}
+                units={units}
+                tone={tone}
+                tag={getTagKey(marks) && t(getTagKey(marks))}
+                isReadOnly={isReadOnly}
+              />
+            ))}
+          </View>
         ))}
       </View>
     </View>

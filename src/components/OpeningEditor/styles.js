@@ -8,11 +8,21 @@ export const useStyles = createThemedStyles(({colors, radii, spacing}) => ({
   group: {gap: spacing.xs},
   fieldRow: {flexDirection: 'row', gap: spacing.sm},
   roomField: {flex: 2},
-  pinnedNotice: {marginHorizontal: spacing.lg, marginBottom: spacing.sm},
+  failureBar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginBottom: spacing.xs,
+    paddingVertical: spacing.xs,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.sm,
+    backgroundColor: colors.errorTint,
+  },
+  retryButton: {maxWidth: '40%'},
 
   measuring: {gap: spacing.sm},
   wideMeasuring: {flexDirection: 'row', gap: spacing.lg},
   grid: {gap: spacing.sm},
+  clusters: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
   wideGrid: {flex: 1, justifyContent: 'space-between'},
 
   guideCard: {

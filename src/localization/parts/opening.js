@@ -24,7 +24,7 @@ export default {
     notFound: 'This opening was deleted',
     readOnlyTitle: 'This project is closed',
     reopen: 'Reopen',
-    saveFailed: 'Your last changes are not saved',
+    saveFailed: 'Changes not saved',
     groups: {widths: 'Width', heights: 'Height', others: 'Diagonals and wall'},
     spread: 'spread {{value}} mm',
     difference: 'difference {{value}} mm',

@@ -93,9 +93,7 @@ describe('failed write', () => {
 
   test('shows the error and keeps the values', async () => {
     await renderFailedWrite();
-    expect(
-      screen.getByText('Your last changes are not saved'),
-    ).toBeOnTheScreen();
+    expect(screen.getByText('Changes not saved')).toBeOnTheScreen();
     expect(getField('Width top')).toHaveProp('placeholder', '1200');
   });
 
