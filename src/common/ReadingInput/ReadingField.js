@@ -53,7 +53,7 @@ export const ReadingField = memo(function ReadingField({
       style={[styles.field, styles[appearance], style]}>
       <View aria-hidden style={styles.fieldHeader}>
         <Footnote
-          numberOfLines={tag ? 1 : 2}
+          numberOfLines={2}
           maxFontSizeMultiplier={1.3}
           color={LABEL_COLORS[appearance]}
           style={styles.fieldLabel}>

@@ -34,8 +34,9 @@ export const useStyles = createThemedStyles(
     error: {borderColor: colors.errorText, backgroundColor: colors.errorTint},
     fieldHeader: {
       flexDirection: 'row',
+      flexWrap: 'wrap',
       justifyContent: 'space-between',
-      gap: spacing.xxs,
+      columnGap: spacing.xxs,
     },
     fieldLabel: {flexShrink: 1},
     fieldTag: {fontFamily: fonts.semiBold},
