@@ -16,7 +16,7 @@ export function createICloudSyncStore({cloudModule, eventEmitter, fileSystem}) {
   async function openSession(accountId) {
     session = null;
     const writerId = await getInstallationId();
-    const container = await openContainer(cloudModule);
+    const container = await openContainer(cloudModule, accountId);
     const readRecords = createRecordReader({
       cloudModule,
       container,
@@ -30,8 +30,13 @@ export function createICloudSyncStore({cloudModule, eventEmitter, fileSystem}) {
     if (!session) {
       throw new Error('getStatus() has not reported an available account');
     }
-    await session.container.refreshListing();
-    return session;
+    const currentSession = session;
+    await currentSession.container.refreshListing().catch(error => {
+      // Changes may have been lost, so the next getStatus lists all files again.
+      session = null;
+      throw error;
+    });
+    return currentSession;
   }
 
   async function getStatus() {
@@ -47,6 +52,9 @@ export function createICloudSyncStore({cloudModule, eventEmitter, fileSystem}) {
       await openSession(accountId);
     }
     const {container} = await refreshSession();
+    if (container.isUnreachable()) {
+      return {state: 'unavailable', reason: 'offline'};
+    }
     return {
       state: 'available',
       accountId,

@@ -1,9 +1,6 @@
 import {parseCloudPath} from './cloudPaths';
 import {createEntryIndex} from './createEntryIndex';
 
-// NSUbiquitousFileNotUploadedDueToQuotaError in Foundation.
-const QUOTA_ERROR_CODE = 4354;
-
 function setMembership(set, value, isMember) {
   if (isMember) {
     set.add(value);
@@ -13,16 +10,17 @@ function setMembership(set, value, isMember) {
 }
 
 /**
- * Opens the iCloud container of the current account and mirrors its listing.
+ * Opens the iCloud container of `accountId` and mirrors its listing.
  * After the first listing, the module reports only the files that changed.
  */
-export async function openContainer(cloudModule) {
-  await cloudModule.openContainer();
+export async function openContainer(cloudModule, accountId) {
+  await cloudModule.openContainer(accountId);
   const index = createEntryIndex();
   const recordPaths = new Set();
   const remotePaths = new Set();
   const uploadingPaths = new Set();
   const refusedPaths = new Set();
+  const unreachablePaths = new Set();
   /** The records to read. Their reader removes them. */
   const unreadPaths = new Set();
 
@@ -38,7 +36,12 @@ export async function openContainer(cloudModule) {
     setMembership(unreadPaths, path, isListed && entry.isRecord);
     setMembership(remotePaths, path, isListed && !change.isDownloaded);
     setMembership(uploadingPaths, path, isListed && !change.isUploaded);
-    setMembership(refusedPaths, path, change.errorCode === QUOTA_ERROR_CODE);
+    setMembership(refusedPaths, path, change.uploadFailure === 'quota');
+    setMembership(
+      unreachablePaths,
+      path,
+      change.uploadFailure === 'unreachable',
+    );
   }
 
   const addLocalEntry = entry =>
@@ -51,6 +54,7 @@ export async function openContainer(cloudModule) {
     isDownloaded: path => !remotePaths.has(path),
     getUploadCount: () => uploadingPaths.size,
     isStorageFull: () => refusedPaths.size > 0,
+    isUnreachable: () => unreachablePaths.size > 0,
     markAllUnread: () => recordPaths.forEach(path => unreadPaths.add(path)),
 
     async refreshListing() {

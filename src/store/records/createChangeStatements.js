@@ -1,4 +1,4 @@
-import {createClearDownloadsStatement} from '../sync/pendingDownloads';
+import {createClearDownloadsStatement} from 'store/sync/pendingDownloads';
 import {RECORD_TYPES} from './recordTypes';
 import {
   createNextVersion,

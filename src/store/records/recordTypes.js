@@ -3,7 +3,7 @@ import {openingOrderTable} from '../openingOrders/table';
 import {openingTable} from '../openings/table';
 import {photoTable} from '../photos/table';
 import {projectTable} from '../projects/table';
-import {conflictTable} from '../sync/conflictTable';
+import {conflictTable} from 'store/sync/conflictTable';
 import {listWindowSets} from '../windowSets/queries';
 import {createWindowSetStatements, windowSetTable} from '../windowSets/table';
 
