@@ -10,6 +10,7 @@ const UNTRANSPILED_PACKAGES = [
   'react-native[^/]*',
   '@react-native[^/]*',
   '@react-navigation',
+  '@exodus',
   '@gorhom',
   '@bam.tech',
   '@dr.pogodin',
@@ -29,6 +30,10 @@ const scriptTransform = {
 
 const sharedConfig = {
   roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'],
+  transform: scriptTransform,
+  transformIgnorePatterns: [
+    `node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`,
+  ],
 };
 
 // Without React Native's preset, so these tests start quickly.
@@ -38,7 +43,6 @@ const logicProject = {
   testEnvironment: 'node',
   testRegex: '\\.test\\.js$',
   testPathIgnorePatterns: SCREEN_TEST_PATHS,
-  transform: scriptTransform,
 };
 
 const createScreenProject = platform => ({
@@ -46,17 +50,13 @@ const createScreenProject = platform => ({
   displayName: platform,
   preset: '@react-native/jest-preset',
   haste: {...reactNativePreset.haste, defaultPlatform: platform},
-  resolver: 'react-native-reanimated/jest/resolver',
+  resolver: '<rootDir>/test/support/jest/resolver.js',
   testRegex: SCREEN_TEST_PATHS.map(
     prefix => `${prefix.replace('<rootDir>', '')}.*\\.test\\.js$`,
   ),
   moduleNameMapper: {'\\.svg$': '<rootDir>/test/support/jest/SvgStub.js'},
   setupFiles: ['<rootDir>/test/support/jest/setUpScreens.js'],
   setupFilesAfterEnv: ['<rootDir>/test/support/jest/configureScreenTests.js'],
-  transform: scriptTransform,
-  transformIgnorePatterns: [
-    `node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`,
-  ],
 });
 
 module.exports = {
