@@ -5,6 +5,7 @@
   max-width: none;
   max-height: none;
   border: 0;
+  outline: none;
   background: light-dark(#f2f2f7, #1c1c1e);
   color: light-dark(#111114, #f5f5f7);
   font:

@@ -1,0 +1,36 @@
+import {expect, test} from './support/fixtures';
+
+// The preview's page, its static files, and the stand-in for the PDF renderer.
+const PREVIEW_PATH = /^\/(assets\/[^/]+|print)?$/;
+
+test('a survey and its export make no network request', async ({
+  app,
+  page,
+  context,
+  baseURL,
+}) => {
+  const requestedUrls = [];
+  context.on('request', request => requestedUrls.push(new URL(request.url())));
+  page.on('websocket', socket => requestedUrls.push(new URL(socket.url())));
+
+  await app.reload();
+  await app.loadSampleProjects();
+  await app.tap('Flat 4B');
+  await app.tap('Add opening');
+  await app.tap('Width top');
+  await app.fireReadings('1.200', '1.198');
+  await app.tap('Done');
+  await app.tap('Export');
+  await app.tap('ZIP');
+  await app.tap('Share ZIP');
+  await app.completeShare();
+
+  const networkUrls = requestedUrls.filter(
+    ({protocol}) => protocol !== 'blob:',
+  );
+  const foreignUrls = networkUrls.filter(
+    ({origin, pathname}) => origin !== baseURL || !PREVIEW_PATH.test(pathname),
+  );
+  expect(networkUrls.map(({pathname}) => pathname)).toContain('/print');
+  expect(foreignUrls.map(String)).toEqual([]);
+});
