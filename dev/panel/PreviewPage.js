@@ -5,6 +5,7 @@ import {DeviceControls} from './DeviceControls';
 import {DeviceFrame} from './DeviceFrame';
 import {LaserControls} from './LaserControls';
 import {subscribeToApp} from './panelEvents';
+import {SyncControls} from './SyncControls';
 import {useDeviceOptions} from './useDeviceOptions';
 
 // A press on the panel must leave the focus in the app's reading input.
@@ -33,6 +34,10 @@ export function PreviewPage() {
             <LaserControls controls={controls} />
             <DataControls controls={controls} />
             <DeviceControls options={options} onChange={changeOptions} />
+            <SyncControls
+              syncStore={controls.services.syncStore}
+              controls={controls}
+            />
           </>
         )}
       </aside>

@@ -4,12 +4,12 @@ import {configure} from '@testing-library/react-native';
 // seconds on a busy machine.
 configure({asyncUtilTimeout: 10_000});
 
-// react-native-draggable-flatlist passes dependency arrays to Reanimated's
-// hooks, and Reanimated warns about each one on every render.
-const DEPENDENCIES_WARNING = '[Reanimated] Dependencies should only be used';
+// react-native-draggable-flatlist causes both, the first on every render.
+const LIBRARY_WARNING =
+  /Dependencies should only be used|InteractionManager has been deprecated/;
 const {warn} = console;
 console.warn = (message, ...details) => {
-  if (!String(message).startsWith(DEPENDENCIES_WARNING)) {
+  if (!LIBRARY_WARNING.test(message)) {
     warn(message, ...details);
   }
 };
