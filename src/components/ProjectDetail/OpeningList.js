@@ -2,6 +2,7 @@ import {useCallback, useLayoutEffect, useRef, useState} from 'react';
 import {useWindowDimensions} from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
 import {isReadOnly} from 'domain/statusTransitions';
+import {useLengthFormat} from 'hooks/useLengthFormat';
 import {NoOpenings} from './NoOpenings';
 import {OpeningMenu} from './OpeningMenu';
 import {OpeningRow} from './OpeningRow';
@@ -10,8 +11,16 @@ import {useOpeningOrder} from './useOpeningOrder';
 
 const TYPICAL_ROW_HEIGHT = 98;
 const TYPICAL_HEIGHT_WITHOUT_ROWS = 380;
-// Without it the list claims every touch, including the iOS back swipe.
-const DRAG_ACTIVATION_DISTANCE = 8;
+// Above the distance at which scrolling and the iOS back swipe begin, so that
+// the list's pan gesture does not take their touches.
+const DRAG_ACTIVATION_DISTANCE = 20;
+// The order is stored when this spring settles. The library's default is
+// overdamped, and with Reanimated 4 it takes over a second.
+const DROP_SPRING = {mass: 0.2, stiffness: 250, damping: 14};
+
+// In screen heights. The screen opens with little more than its visible rows.
+const WINDOW_SIZE_AT_TOP = 1.5;
+const WINDOW_SIZE_SCROLLED = 5;
 
 const getOpeningId = opening => opening.id;
 
@@ -20,9 +29,11 @@ export function OpeningList({
   openings: storedOpenings,
   header,
   footer,
+  isScrolled,
   onScroll,
 }) {
   const styles = useStyles();
+  const lengthFormat = useLengthFormat(project.units);
   const {height} = useWindowDimensions();
   const {openings, moveOpening} = useOpeningOrder(project.id, storedOpenings);
   const [menuOpeningId, setMenuOpeningId] = useState(null);
@@ -46,7 +57,7 @@ export function OpeningList({
     ({item, getIndex, drag, isActive}) => (
       <OpeningRow
         opening={item}
-        units={project.units}
+        lengthFormat={lengthFormat}
         isEditable={isEditable}
         isDragged={isActive}
         getIndex={getIndex}
@@ -55,7 +66,7 @@ export function OpeningList({
         onOpenMenu={setMenuOpeningId}
       />
     ),
-    [isEditable, moveRow, project.units],
+    [isEditable, lengthFormat, moveRow],
   );
 
   return (
@@ -70,9 +81,10 @@ export function OpeningList({
         onDragEnd={({from, to}) => moveOpening(from, to)}
         onScrollOffsetChange={onScroll}
         activationDistance={DRAG_ACTIVATION_DISTANCE}
+        animationConfig={DROP_SPRING}
         initialNumToRender={visibleRowCount}
         maxToRenderPerBatch={visibleRowCount}
-        windowSize={3}
+        windowSize={isScrolled ? WINDOW_SIZE_SCROLLED : WINDOW_SIZE_AT_TOP}
         containerStyle={styles.growing}
         style={styles.growing}
         contentContainerStyle={styles.listContent}

@@ -22,7 +22,7 @@ function arePropsEqual(previous, next) {
 
 export const OpeningRow = memo(function OpeningRow({
   opening,
-  units,
+  lengthFormat,
   isEditable,
   isDragged,
   getIndex,
@@ -57,7 +57,7 @@ export const OpeningRow = memo(function OpeningRow({
         {...reorderProps}
         onPress={openEditor}
         style={[styles.rowButton, !isEditable && styles.readOnlyRowButton]}>
-        <OpeningSummary opening={opening} units={units} />
+        <OpeningSummary opening={opening} lengthFormat={lengthFormat} />
       </Touchable>
       {isEditable && (
         <View style={styles.rowControls}>

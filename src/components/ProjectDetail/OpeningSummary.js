@@ -3,15 +3,13 @@ import {View} from 'react-native';
 import {Badge} from 'common/Badge/Badge';
 import {OpeningThumbnail} from 'common/Drawing/OpeningThumbnail';
 import {BodyStrong, Caption, Footnote, Heading, Label} from 'common/Text/Text';
-import {useLengthFormat} from 'hooks/useLengthFormat';
 import {describeOpening} from 'localization/describeOpening';
 import {useStyles} from './styles';
 import {WarningBadge} from './WarningBadge';
 
-export function OpeningSummary({opening, units}) {
+export function OpeningSummary({opening, lengthFormat: {formatSize}}) {
   const {t} = useTranslation();
   const styles = useStyles();
-  const {formatSize} = useLengthFormat(units);
   const {evaluation, windowSet, isRecovered} = opening;
   const {frame, set, hasError} = evaluation;
   const isCopied = opening.copiedFields.length > 0;

@@ -5,6 +5,7 @@ import {Button} from 'common/Button/Button';
 import {Notice} from 'common/Notice/Notice';
 import {SectionHeader} from 'common/SectionHeader/SectionHeader';
 import {SegmentedControl} from 'common/SegmentedControl/SegmentedControl';
+import {ProjectConflictNotice} from 'components/Sync/ProjectConflictNotice';
 import {STATUSES} from 'domain/enums';
 import {isReadOnly} from 'domain/statusTransitions';
 import {ROUTES} from 'navigation/routes';
@@ -53,6 +54,7 @@ export function ProjectIntro({
           detail={t('projectDetail.recovered.detail')}
         />
       )}
+      <ProjectConflictNotice projectId={project.id} />
       {openingCount > 0 && (
         <SiteCheckNotice
           warnedOpenings={warnedOpenings}

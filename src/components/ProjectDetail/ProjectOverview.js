@@ -54,6 +54,7 @@ export function ProjectOverview({project, openings, contentRevision}) {
               <View style={styles.listFooter}>{summary}</View>
             )
           }
+          isScrolled={isScrolled}
           onScroll={offset => setIsScrolled(offset > NAME_SCROLL_OFFSET)}
         />
         <ActionBar

@@ -7,8 +7,9 @@ import {Icon} from 'common/Icon/Icon';
 import {Body, Caption, ControlText, Footnote, Heading} from 'common/Text/Text';
 import {useRecentDate} from 'hooks/useRecentDate';
 import {useStyles} from './styles';
+import {WarningCountBadge} from './WarningCountBadge';
 
-export function ProjectCard({project, warningCount, onPress}) {
+export function ProjectCard({project, onPress}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const lastEditedDate = useRecentDate(project.lastEditedAt);
@@ -47,16 +48,7 @@ export function ProjectCard({project, warningCount, onPress}) {
           <ControlText>
             {t('openingCount', {count: project.openingCount})}
           </ControlText>
-          {warningCount > 0 && (
-            <Badge
-              tone="warning"
-              icon="triangle-alert"
-              label={String(warningCount)}
-              accessibleName={t('projectList.openingsWithWarnings', {
-                count: warningCount,
-              })}
-            />
-          )}
+          <WarningCountBadge projectId={project.id} />
         </View>
         <Footnote>{lastEditedDate}</Footnote>
       </View>

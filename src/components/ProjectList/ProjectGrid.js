@@ -6,7 +6,12 @@ import {ProjectMenu} from './ProjectMenu';
 import {CREATE_BUTTON_CLEARANCE, useStyles} from './styles';
 import {SwipeableProjectCard} from './SwipeableProjectCard';
 import {useGridLayout} from './useGridLayout';
-import {useWarningCounts} from './useWarningCounts';
+import {useVisibleRange} from './useVisibleRange';
+import {WarningCountsProvider} from './WarningCountsProvider';
+
+// In screen heights. Searching happens at the top, where fewer cards are faster.
+const WINDOW_SIZE_AT_TOP = 2;
+const WINDOW_SIZE_SCROLLED = 5;
 
 // Keyed by index, so that a search updates the mounted cards. Mounting new ones,
 // each with its gesture handlers, is several times slower.
@@ -16,8 +21,7 @@ export function ProjectGrid({ref, projects, emptyState}) {
   const styles = useStyles();
   const {bottom} = useSafeAreaInsets();
   const {columnCount, rowCount} = useGridLayout();
-  const {warningCounts, handleViewableItemsChanged} = useWarningCounts(
-    projects,
+  const {startIndex, endIndex, handleViewableItemsChanged} = useVisibleRange(
     columnCount * rowCount,
   );
   const requestDeletion = useProjectDeletion();
@@ -28,17 +32,17 @@ export function ProjectGrid({ref, projects, emptyState}) {
       <View style={[styles.cell, {width: `${100 / columnCount}%`}]}>
         <SwipeableProjectCard
           {...project}
-          warningCount={warningCounts?.get(project.id) ?? 0}
+
           onOpenMenu={setMenuProject}
           onDelete={requestDeletion}
         />
       </View>
     ),
-    [columnCount, requestDeletion, styles, warningCounts],
+    [columnCount, requestDeletion, styles],
   );
 
   return (
-    <>
+    <WarningCountsProvider projects={projects.slice(startIndex, endIndex)}>
       <FlatList
         // FlatList cannot change numColumns while it is mounted.
         key={columnCount}
@@ -50,7 +54,7 @@ export function ProjectGrid({ref, projects, emptyState}) {
         ListEmptyComponent={emptyState}
         initialNumToRender={rowCount}
         maxToRenderPerBatch={rowCount}
-        windowSize={3}
+        windowSize={startIndex > 0 ? WINDOW_SIZE_SCROLLED : WINDOW_SIZE_AT_TOP}
         onViewableItemsChanged={handleViewableItemsChanged}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
@@ -64,6 +68,6 @@ export function ProjectGrid({ref, projects, emptyState}) {
         onDelete={requestDeletion}
         onClose={() => setMenuProject(null)}
       />
-    </>
+    </WarningCountsProvider>
   );
 }

@@ -10,7 +10,6 @@ import {useStyles} from './styles';
 
 /** Takes the project's fields as props, so that memo skips an unchanged card. */
 export const SwipeableProjectCard = memo(function SwipeableProjectCard({
-  warningCount,
   onOpenMenu,
   onDelete,
   ...project
@@ -63,7 +62,7 @@ export const SwipeableProjectCard = memo(function SwipeableProjectCard({
       childrenContainerStyle={styles.swipeable}>
       <ProjectCard
         project={project}
-        warningCount={warningCount}
+
         onPress={openProject}
       />
       <IconButton

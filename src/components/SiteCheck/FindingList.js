@@ -48,6 +48,7 @@ export function FindingList({project, openings}) {
       initialNumToRender={INITIAL_CARD_COUNT}
       windowSize={5}
       contentContainerStyle={[
+        styles.column,
         styles.content,
         {paddingBottom: bottom + spacing.lg},
       ]}

@@ -2,13 +2,13 @@ import {createThemedStyles} from 'theme/createThemedStyles';
 
 export const useStyles = createThemedStyles(
   ({colors, fonts, radii, sizes, spacing}) => ({
-    content: {
-      flexGrow: 1,
+    column: {
       width: '100%',
       maxWidth: sizes.contentMaxWidth,
       alignSelf: 'center',
       paddingHorizontal: spacing.lg,
     },
+    content: {flexGrow: 1},
     growing: {flex: 1},
     sectionTitle: {paddingTop: spacing.md, paddingBottom: spacing.sm},
     titleLine: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
