@@ -32,7 +32,16 @@ export const useStyles = createThemedStyles(
       borderColor: colors.border,
       borderRadius: radii.card,
     },
-    reportHeading: {flexDirection: 'row', gap: spacing.md},
-    reportLogo: {width: 88, height: 36},
+    reportHeading: {
+      flexDirection: 'row',
+      gap: spacing.md,
+      paddingBottom: spacing.sm,
+      borderBottomWidth: 2,
+      borderBottomColor: lightColors.text,
+    },
+    company: {maxWidth: '52%', alignItems: 'flex-end'},
+    companyText: {textAlign: 'right'},
+    reportLogo: {marginBottom: spacing.xs},
+    facts: {flexDirection: 'row', gap: spacing.md, paddingTop: spacing.sm},
   }),
 );

@@ -1,4 +1,5 @@
 import {useEffect, useState} from 'react';
+import {useIsMountedRef} from 'hooks/useIsMountedRef';
 import {useServices} from 'hooks/useServices';
 import {useStoredFiles} from 'hooks/useStoredFiles';
 import {removeTemporaryPath} from 'store/files/removeTemporaryPath';
@@ -8,6 +9,7 @@ import {createTemporaryLogo} from 'store/settings/companyProfile';
 export function useLogoDraft(storedPath) {
   const services = useServices();
   const {fileSystem, imagePicker} = services;
+  const isMountedRef = useIsMountedRef();
   const storedFiles = useStoredFiles(storedPath ? [storedPath] : []);
   const [temporaryLogoPath, setTemporaryLogoPath] = useState(null);
   const [isRemoved, setIsRemoved] = useState(false);
@@ -25,8 +27,14 @@ export function useLogoDraft(storedPath) {
     setIsPicking(true);
     try {
       const [file] = await imagePicker.pickPhotos({limit: 1});
-      if (file) {
-        setTemporaryLogoPath(await createTemporaryLogo(services, file.path));
+      if (!file) {
+        return;
+      }
+      const path = await createTemporaryLogo(services, file.path);
+      if (isMountedRef.current) {
+        setTemporaryLogoPath(path);
+      } else {
+        await removeTemporaryPath(fileSystem, path);
       }
     } finally {
       setIsPicking(false);

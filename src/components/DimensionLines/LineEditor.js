@@ -1,8 +1,7 @@
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {Notice} from 'common/Notice/Notice';
 import {isReadOnly} from 'domain/statusTransitions';
-import {useIsTablet} from 'hooks/useIsTablet';
 import {useLengthFormat} from 'hooks/useLengthFormat';
 import {describeDimensionLine} from 'localization/describeDimensionLine';
 import {describeError} from 'localization/describeError';
@@ -15,7 +14,8 @@ import {useLineEditor} from './useLineEditor';
 export function LineEditor({photo, uri, opening, project}) {
   const {t} = useTranslation();
   const styles = useStyles();
-  const isTablet = useIsTablet();
+  const {width, height} = useWindowDimensions();
+  const isLandscape = width > height;
   const editor = useLineEditor(photo);
   const {formatLengthWithUnit: formatLength} = useLengthFormat(project.units);
   const isClosed = isReadOnly(project);
@@ -23,8 +23,8 @@ export function LineEditor({photo, uri, opening, project}) {
     describeDimensionLine(t, line, {readings: opening, formatLength});
 
   return (
-    <View style={[styles.editor, isTablet && styles.tabletEditor]}>
-      <View style={styles.editor}>
+    <View style={[styles.fill, isLandscape && styles.landscape]}>
+      <View style={styles.fill}>
         <LineCanvas
           photo={photo}
           uri={uri}
@@ -44,6 +44,7 @@ export function LineEditor({photo, uri, opening, project}) {
         )}
       </View>
       <LinePanel
+        isBeside={isLandscape}
         editor={editor}
         describeLine={describeLine}
         isReadOnly={isClosed}

@@ -4,31 +4,27 @@ import {Icon} from 'common/Icon/Icon';
 import {Caption, ControlText} from 'common/Text/Text';
 import {useStyles} from './styles';
 
-export function LineHint({hasLines, isReadOnly}) {
+function getHint({hasLines, isReadOnly}) {
+  if (isReadOnly) {
+    return {icon: 'lock', title: 'readOnlyTitle', detail: 'readOnlyHint'};
+  }
+  const detail = hasLines ? 'selectHint' : 'drawHint';
+  return {icon: 'pencil-ruler', title: 'drawTitle', detail};
+}
+
+export function LineHint(props) {
   const {t} = useTranslation();
   const styles = useStyles();
-  const editingHintKey = hasLines
-    ? 'dimensionLines.selectHint'
-    : 'dimensionLines.drawHint';
+  const {icon, title, detail} = getHint(props);
   return (
     <View style={styles.hint}>
-      <Icon
-        name={isReadOnly ? 'lock' : 'pencil-ruler'}
-        size={24}
-        color="textMuted"
-      />
-      <View style={styles.fill}>
-        <ControlText>
-          {t(
-            isReadOnly
-              ? 'dimensionLines.readOnlyTitle'
-              : 'dimensionLines.drawTitle',
-          )}
-        </ControlText>
-        <Caption>
-          {t(isReadOnly ? 'dimensionLines.readOnlyHint' : editingHintKey)}
-        </Caption>
+      <View style={styles.hintIcon}>
+        <Icon name={icon} size={24} color="textMuted" />
       </View>
+      <ControlText style={styles.hintText}>
+        {t(`dimensionLines.${title}`)}
+      </ControlText>
+      <Caption style={styles.hintText}>{t(`dimensionLines.${detail}`)}</Caption>
     </View>
   );
 }

@@ -1,6 +1,5 @@
 import {ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {useIsTablet} from 'hooks/useIsTablet';
 import {spacing} from 'theme/metrics';
 import {LineChips} from './LineChips';
 import {LineControls} from './LineControls';
@@ -8,40 +7,37 @@ import {LineHint} from './LineHint';
 import {useStyles} from './styles';
 
 /** Everything that a drag does is also a button here, for screen readers. */
-export function LinePanel({editor, describeLine, isReadOnly}) {
+export function LinePanel({editor, describeLine, isReadOnly, isBeside}) {
   const styles = useStyles();
-  const isTablet = useIsTablet();
   const {bottom} = useSafeAreaInsets();
   const hasControls = editor.selectedIndex !== null && !isReadOnly;
-  const paddingBottom = Math.max(bottom, spacing.md);
-  const details = hasControls ? (
-    <LineControls editor={editor} describeLine={describeLine} />
-  ) : (
-    <LineHint hasLines={editor.lines.length > 0} isReadOnly={isReadOnly} />
-  );
-  const chips = (
-    <LineChips
-      editor={editor}
-      describeLine={describeLine}
-      isReadOnly={isReadOnly}
-      isWrapping={isTablet}
-    />
-  );
-
-  if (isTablet) {
-    return (
-      <View style={[styles.sidePanel, {paddingBottom}]}>
-        <ScrollView>{chips}</ScrollView>
-        <View style={styles.details}>{details}</View>
-      </View>
-    );
-  }
   return (
-    <View style={[styles.bottomPanel, {paddingBottom}]}>
-      <ScrollView horizontal showsHorizontalScrollIndicator={false}>
-        {chips}
+    <View
+      style={[
+        isBeside ? styles.sidePanel : styles.bottomPanel,
+        {paddingBottom: Math.max(bottom, spacing.md)},
+      ]}>
+      <ScrollView
+        horizontal={!isBeside}
+        showsHorizontalScrollIndicator={false}
+        style={styles.chipScroller}>
+        <LineChips
+          editor={editor}
+          describeLine={describeLine}
+          isReadOnly={isReadOnly}
+          isWrapping={isBeside}
+        />
       </ScrollView>
-      <View style={styles.details}>{details}</View>
+      <View style={styles.details}>
+        {hasControls ? (
+          <LineControls editor={editor} describeLine={describeLine} />
+        ) : (
+          <LineHint
+            hasLines={editor.lines.length > 0}
+            isReadOnly={isReadOnly}
+          />
+        )}
+      </View>
     </View>
   );
 }

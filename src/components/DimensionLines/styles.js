@@ -13,9 +13,8 @@ export const useStyles = createThemedStyles(
     };
     return {
       fill: {flex: 1},
-      editor: {flex: 1},
-      tabletEditor: {flexDirection: 'row'},
-      canvas: {flex: 1, backgroundColor: colors.surfaceInverse},
+      landscape: {flexDirection: 'row'},
+      canvas: {flex: 1, backgroundColor: colors.surfaceMuted},
       photo: {position: 'absolute', pointerEvents: 'none'},
       failure: {
         position: 'absolute',
@@ -31,6 +30,7 @@ export const useStyles = createThemedStyles(
         paddingTop: spacing.lg,
         borderTopWidth: 1,
       },
+      chipScroller: {flexGrow: 0},
       chips: {
         flexDirection: 'row',
         gap: spacing.sm,
@@ -45,13 +45,15 @@ export const useStyles = createThemedStyles(
       },
       hint: {
         flexGrow: 1,
-        flexDirection: 'row',
         alignItems: 'center',
-        gap: spacing.lg,
-        padding: spacing.lg,
+        justifyContent: 'center',
+        gap: spacing.xxs,
+        padding: spacing.md,
         backgroundColor: colors.background,
         borderRadius: radii.card,
       },
+      hintIcon: {marginBottom: spacing.xs},
+      hintText: {textAlign: 'center'},
       controlRow: {flexDirection: 'row', gap: spacing.sm},
       control: {
         borderWidth: 1,

@@ -34,7 +34,9 @@ export const AttachmentSection = memo(function AttachmentSectionView({
 
   return (
     <View style={styles.section}>
-      <SectionHeader title={t('attachments.title')}>
+      <SectionHeader
+        title={t('attachments.title')}
+        style={!isReadOnly && styles.headerWithButton}>
         {!isReadOnly && (
           <Button
             isCompact

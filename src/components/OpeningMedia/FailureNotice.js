@@ -8,7 +8,13 @@ const PERMISSION_KEYS = {
   permissionDenied: 'photos.libraryDenied',
 };
 // Trying again cannot change these refusals.
-const FINAL_CODES = ['tooManyPhotos', 'projectClosed', 'cameraUnavailable'];
+const FINAL_CODES = [
+  'tooManyPhotos',
+  'projectClosed',
+  'cameraUnavailable',
+  'attachmentTypeRefused',
+  'attachmentTooLarge',
+];
 
 export function FailureNotice({error, onRetry}) {
   const {t} = useTranslation();

@@ -1,5 +1,6 @@
-import {useEffect, useRef, useState} from 'react';
+import {useRef, useState} from 'react';
 import {showErrorToast} from 'common/Toast/showToast';
+import {useIsMountedRef} from 'hooks/useIsMountedRef';
 
 /**
  * Runs one `task({signal, setProgress})` at a time, since the native pickers
@@ -9,14 +10,7 @@ export function usePickerTask() {
   const [progress, setProgress] = useState(null);
   const [failure, setFailure] = useState(null);
   const controllerRef = useRef(null);
-  const isMountedRef = useRef(true);
-
-  useEffect(() => {
-    isMountedRef.current = true;
-    return () => {
-      isMountedRef.current = false;
-    };
-  }, []);
+  const isMountedRef = useIsMountedRef();
 
   async function runTask(task) {
     if (controllerRef.current) {

@@ -26,7 +26,7 @@ export function ViewerFooter({imageIndex}) {
     );
   }
   return (
-    <View style={[styles.bar, {paddingBottom: bottom}]}>
+    <View style={[styles.footer, {paddingBottom: bottom}]}>
       {Boolean(photo.caption) && (
         <Body style={styles.caption}>{photo.caption}</Body>
       )}

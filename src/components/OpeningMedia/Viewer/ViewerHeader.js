@@ -4,6 +4,7 @@ import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {IconButton} from 'common/IconButton/IconButton';
 import {Heading} from 'common/Text/Text';
+import {spacing} from 'theme/metrics';
 import {CaptionPanel} from './CaptionPanel';
 import {useStyles} from './styles';
 import {ViewerContext} from './ViewerContext';
@@ -15,8 +16,8 @@ export function ViewerHeader({imageIndex}) {
   const {photos, panel, getPhoto, closeViewer} = useContext(ViewerContext);
   const number = photos.indexOf(getPhoto(imageIndex)) + 1;
   return (
-    <View style={[styles.bar, {paddingTop: top}]}>
-      <View style={styles.titleRow}>
+    <View style={styles.header}>
+      <View style={[styles.titleRow, {paddingTop: top + spacing.xs}]}>
         <IconButton
           icon="x"
           size={24}

@@ -2,9 +2,10 @@ import {createThemedStyles} from 'theme/createThemedStyles';
 
 export const useStyles = createThemedStyles(
   ({colors, radii, sizes, spacing}) => ({
-    bar: {alignItems: 'center', backgroundColor: colors.scrim},
+    header: {gap: spacing.sm},
+    footer: {alignItems: 'center', backgroundColor: colors.scrim},
     titleRow: {
-      width: '100%',
+      backgroundColor: colors.scrim,
       flexDirection: 'row',
       alignItems: 'center',
       padding: spacing.xs,
