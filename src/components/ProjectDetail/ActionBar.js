@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
+import {useWindowDimensions} from 'react-native';
 import {BottomBar} from 'common/BottomBar/BottomBar';
 import {Button} from 'common/Button/Button';
 import {showErrorToast} from 'common/Toast/showToast';
@@ -8,10 +9,15 @@ import {ROUTES} from 'navigation/routes';
 import {assertOpeningCapacity} from 'store/openings/commands';
 import {useStyles} from './styles';
 
+// In points at normal text size. Below it, the labels need the icons' room.
+const MIN_WIDTH_FOR_ICONS = 310;
+
 export function ActionBar({project, openingCount, onExport, onReopen}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
+  const {width, fontScale} = useWindowDimensions();
+  const hasIcons = width / fontScale >= MIN_WIDTH_FOR_ICONS;
 
   // The editor stores nothing until its first reading, too late to refuse.
   function addOpening() {
@@ -27,7 +33,7 @@ export function ActionBar({project, openingCount, onExport, onReopen}) {
     <BottomBar>
       <Button
         variant="secondary"
-        icon="share"
+        icon={hasIcons && 'share'}
         label={t('projectDetail.export')}
         onPress={onExport}
         style={styles.secondaryAction}
@@ -35,7 +41,7 @@ export function ActionBar({project, openingCount, onExport, onReopen}) {
       {isReadOnly(project) ? (
         <Button
           key="reopen"
-          icon="lock-open"
+          icon={hasIcons && 'lock-open'}
           label={t('projectDetail.reopen')}
           onPress={onReopen}
           style={styles.mainAction}
@@ -43,7 +49,7 @@ export function ActionBar({project, openingCount, onExport, onReopen}) {
       ) : (
         <Button
           key="addOpening"
-          icon="plus"
+          icon={hasIcons && 'plus'}
           label={t('projectDetail.addOpening')}
           onPress={addOpening}
           style={styles.mainAction}

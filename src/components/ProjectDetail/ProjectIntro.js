@@ -25,6 +25,9 @@ export function ProjectIntro({
   const styles = useStyles();
   const navigation = useNavigation();
   const params = {projectId: project.id};
+  const hasSiteCheck = isReadOnly(project)
+    ? warnedOpenings.length > 0
+    : openingCount > 0;
   return (
     <View style={styles.intro}>
       <ProjectTitle project={project} contentRevision={contentRevision} />
@@ -47,7 +50,7 @@ export function ProjectIntro({
       )}
       {project.isRecovered && (
         <Notice
-          tone="accent"
+          tone="info"
           icon="history"
           isAnnounced={false}
           title={t('projectDetail.recovered.title')}
@@ -55,7 +58,7 @@ export function ProjectIntro({
         />
       )}
       <ProjectConflictNotice projectId={project.id} />
-      {openingCount > 0 && (
+      {hasSiteCheck && (
         <SiteCheckNotice
           warnedOpenings={warnedOpenings}
           onPress={() => navigation.navigate(ROUTES.SiteCheck, params)}

@@ -17,6 +17,7 @@ export function ProjectSummary({project, onClose}) {
   const styles = useStyles();
   return (
     <View style={styles.summary}>
+      <SectionHeader isLarge title={t('projectDetail.details')} />
       {project.notes !== null && (
         <View style={styles.summarySection}>
           <SectionHeader title={t('projectDetail.notes')} />

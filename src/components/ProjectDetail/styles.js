@@ -3,7 +3,7 @@ import {createThemedStyles} from 'theme/createThemedStyles';
 export const useStyles = createThemedStyles(
   ({colors, radii, sizes, spacing}) => ({
     columns: {flex: 1, flexDirection: 'row'},
-    growing: {flex: 1},
+    growing: {flex: 1, minWidth: 0},
     listContent: {
       width: '100%',
       maxWidth: sizes.contentMaxWidth,
@@ -16,8 +16,13 @@ export const useStyles = createThemedStyles(
       flexWrap: 'wrap',
       alignItems: 'center',
       columnGap: spacing.sm,
+      marginTop: spacing.xxs,
     },
-    listTitle: {minHeight: sizes.touchTarget, marginTop: -spacing.xs},
+    listTitle: {
+      minHeight: sizes.touchTarget,
+      alignContent: 'center',
+      marginTop: -spacing.xs,
+    },
     noOpenings: {flexGrow: 0, paddingTop: spacing.md},
 
     row: {
@@ -49,7 +54,11 @@ export const useStyles = createThemedStyles(
       alignItems: 'center',
       justifyContent: 'center',
     },
-    labelLine: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
+    labelLine: {
+      flexDirection: 'row',
+      alignItems: 'flex-start',
+      gap: spacing.sm,
+    },
     sizeLine: {
       flexDirection: 'row',
       flexWrap: 'wrap',
@@ -64,7 +73,7 @@ export const useStyles = createThemedStyles(
     },
 
     listFooter: {padding: spacing.lg},
-    summary: {gap: spacing.lg},
+    summary: {gap: spacing.md},
     summarySection: {gap: spacing.xs},
     tableRow: {flexDirection: 'row', gap: spacing.md},
 

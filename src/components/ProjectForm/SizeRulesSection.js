@@ -29,6 +29,7 @@ export function SizeRulesSection({
   const {t} = useTranslation();
   const styles = useStyles();
   const sectionRef = useRef(null);
+  const isScrollPendingRef = useRef(false);
   const settings = useSettings();
   const context = useWatch({control, name: 'context'});
   const [isExpanded, setIsExpanded] = useState(false);
@@ -39,13 +40,20 @@ export function SizeRulesSection({
   function toggleSection() {
     if (controller.commitPending()) {
       controller.hideKeypad();
+      isScrollPendingRef.current = !isExpanded;
       setIsExpanded(!isExpanded);
+    }
+  }
+
+  function handleFieldsLayout() {
+    if (isScrollPendingRef.current) {
+      isScrollPendingRef.current = false;
+      onExpanded(sectionRef.current);
     }
   }
 
   return (
     <View ref={sectionRef} style={styles.section}>
-      {' '}
       <ListGroup>
         <ListRow
           icon="ruler"
@@ -66,9 +74,7 @@ export function SizeRulesSection({
         />
       </ListGroup>
       {isExpanded && (
-        <View
-          onLayout={() => onExpanded(sectionRef.current)}
-          style={styles.section}>
+        <View onLayout={handleFieldsLayout} style={styles.section}>
           <SizeRulesFields
             {...fieldProps}
             title={t('sizeRules.clearances')}
@@ -79,16 +85,16 @@ export function SizeRulesSection({
             title={t('sizeRules.thresholds')}
             rules={THRESHOLD_RULES}
           />
-          {!isDefault && !isReadOnly && (
-            <Button
-              variant="text"
-              icon="rotate-ccw"
-              label={t('projectForm.resetSizeRules')}
-              onPress={() => loadDefaults(SIZE_RULE_FIELDS)}
-            />
-          )}
         </View>
-      )}{' '}
+      )}
+      {isExpanded && !isDefault && !isReadOnly && (
+        <Button
+          variant="text"
+          icon="rotate-ccw"
+          label={t('projectForm.resetSizeRules')}
+          onPress={() => loadDefaults(SIZE_RULE_FIELDS)}
+        />
+      )}
     </View>
   );
 }

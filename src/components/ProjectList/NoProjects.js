@@ -15,7 +15,12 @@ export function NoProjects({onCreate}) {
     <ScrollView
       contentContainerStyle={[styles.emptyContent, {paddingBottom: bottom}]}>
       <EmptyState
-        illustration={<Drawing drawing={buildEmptyIllustration()} />}
+        illustration={
+          <Drawing
+            drawing={buildEmptyIllustration()}
+            style={styles.illustration}
+          />
+        }
         title={t('projectList.empty.title')}
         message={t('projectList.empty.message')}>
         <Button

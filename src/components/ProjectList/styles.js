@@ -16,6 +16,7 @@ export const useStyles = createThemedStyles(
     grid: {paddingHorizontal: spacing.lg - CELL_PADDING},
     cell: {padding: CELL_PADDING},
     emptyContent: {flexGrow: 1},
+    illustration: {marginBottom: spacing.sm},
     // Near the top, where the keyboard does not cover it.
     noMatch: {flexGrow: 0, paddingHorizontal: spacing.md},
     createButton: {
@@ -44,7 +45,7 @@ export const useStyles = createThemedStyles(
     cardBody: {flexGrow: 1, paddingBottom: spacing.md},
     nameLine: {flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm},
     iconLine: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
-    growing: {flex: 1},
+    growing: {flex: 1, minWidth: 0},
     recoveredBadge: {alignSelf: 'flex-start', marginTop: spacing.sm},
     // The right padding leaves room for the menu button, which lies above the card.
     cardFooter: {

@@ -48,7 +48,7 @@ export default {
     defaultSizeRules: 'As in Settings',
     ownSizeRules: 'This project has its own values',
     resetSizeRules: 'Use the values from Settings',
-    sizesWillChange: 'With the new clearances, the frame sizes will change.',
+    sizesWillChange: 'The frame sizes will change',
     notSaved: 'The project was not saved',
   },
   sizeRules: {
@@ -68,6 +68,7 @@ export default {
     export: 'Export',
     close: 'Close project',
     reopen: 'Reopen',
+    details: 'Project details',
     notes: 'Notes',
     lastShared: 'Last shared: {{date}}',
     changedSinceShared: 'Changed since',
@@ -88,12 +89,12 @@ export default {
     },
     closed: {
       title: 'This project is closed',
-      detail: 'You can view and export it. Reopen it to make changes.',
+      detail: 'Reopen it to make changes.',
     },
     recovered: {
       title: 'Recovered copy',
       detail:
-        'This project was deleted on another device before that device had seen your changes, so they were kept here.',
+        'The original was deleted on another device. This copy keeps your changes.',
     },
     closeDialog: {
       title: 'Close this project?',

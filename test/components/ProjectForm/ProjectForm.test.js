@@ -10,7 +10,7 @@ import {
 } from '../../support/projectScreens';
 import {renderRoute} from '../../support/renderApp';
 
-const SIZE_NOTICE = /the frame sizes will change/;
+const SIZE_NOTICE = 'The frame sizes will change';
 
 const renderNewForm = () => renderRoute(ROUTES.ProjectForm);
 const renderEditForm = project =>
