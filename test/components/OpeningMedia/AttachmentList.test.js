@@ -12,6 +12,9 @@ import {
 import {renderWithProviders} from '../../support/renderApp';
 import {pressControl} from '../../support/userActions';
 
+// The toast animates on a timer, outside act().
+jest.useFakeTimers();
+
 const OPENING_WITH_PLAN = {attachments: [createAttachmentSeed()]};
 
 function renderList({services, openingId}, props) {
