@@ -5,6 +5,9 @@ import {pauseNextCall} from '../../support/mediaFixtures';
 import {renderRoute} from '../../support/renderApp';
 import {enterText, pressControl} from '../../support/userActions';
 
+// The toast animates on a timer, outside act().
+jest.useFakeTimers();
+
 const renderProfile = () => renderRoute(ROUTES.CompanyProfile);
 
 async function pickLogo(services, image = {width: 1200, height: 400}) {
