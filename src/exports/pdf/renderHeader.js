@@ -1,6 +1,6 @@
 import {formatDateTime} from 'localization/formatDate';
 import {countOpenings} from '../countOpenings';
-import {html, renderLines} from './html';
+import {html, joinMarkup, renderLines} from './html';
 import {APP_MARK} from './icons';
 import {formatClearances, renderRecoveredTag} from './parts';
 
@@ -58,18 +58,16 @@ function renderTotals(report) {
   ];
   const tiles = totals.map(
     ([value, name]) =>
-      html`<td>
+      html`<td class="tile">
         <div class="total">${value}</div>
         <div class="muted">${name}</div>
       </td>`,
   );
-  return html`<div class="totals">
-    <table>
-      <tr>
-        ${tiles}
-      </tr>
-    </table>
-  </div>`;
+  return html`<table class="totals">
+    <tr>
+      ${joinMarkup(tiles, html`<td class="gap"></td>`)}
+    </tr>
+  </table>`;
 }
 
 export function renderHeader(report) {

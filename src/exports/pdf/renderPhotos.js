@@ -1,8 +1,10 @@
 import {buildPhotoLines} from 'domain/drawing/buildPhotoLines';
+import {fitSize} from 'domain/fitSize';
+import {describeDimensionLine} from 'localization/describeDimensionLine';
 import {html} from './html';
 import {PAGE_WIDTH_PX, renderDrawing} from './parts';
 
-const PHOTO_BOX = {width: 222, height: 200};
+const PHOTO_BOX = {width: 222, height: 184};
 // Larger, so that the labels of dimension lines stay legible.
 const ANNOTATED_PHOTO_BOX = {width: 338, height: 300};
 // A narrow photo still leaves room for its caption.
@@ -14,8 +16,7 @@ const toPercentage = (part, whole) => ((100 * part) / whole).toFixed(2);
 
 function layOutFigure(photo) {
   const box = photo.dimensionLines.length > 0 ? ANNOTATED_PHOTO_BOX : PHOTO_BOX;
-  const scale = Math.min(box.width / photo.width, box.height / photo.height);
-  const size = {width: photo.width * scale, height: photo.height * scale};
+  const size = fitSize(photo, box);
   const outerWidth = Math.max(size.width, MIN_FIGURE_WIDTH_PX) + FIGURE_GAP_PX;
   return {photo, size, outerWidth};
 }
@@ -34,17 +35,13 @@ function groupIntoRows(figures) {
   return rows;
 }
 
-function getLineLabel({lengthFormat}, opening, {field, text}) {
-  if (!field) {
-    return text;
-  }
-  return opening[field] && lengthFormat.formatLengthWithUnit(opening[field]);
-}
-
-function renderDimensionLines(report, opening, {photo, size}) {
+function renderDimensionLines({t, lengthFormat}, opening, {photo, size}) {
   const lines = photo.dimensionLines.map(line => ({
     ...line,
-    label: getLineLabel(report, opening, line),
+    label: describeDimensionLine(t, line, {
+      readings: opening,
+      formatLength: lengthFormat.formatLengthWithUnit,
+    }),
   }));
   return (
     lines.length > 0 &&
@@ -54,6 +51,11 @@ function renderDimensionLines(report, opening, {photo, size}) {
 
 function renderFigure(report, opening, figure) {
   const {photo, size, outerWidth} = figure;
+  // The label is repeated because the photos can continue on the next page.
+  const name = report.t('report.photoName', {
+    label: opening.label,
+    number: opening.photos.indexOf(photo) + 1,
+  });
   const figureWidth = toPercentage(outerWidth, PAGE_WIDTH_PX);
   const photoWidth = toPercentage(size.width, outerWidth);
   return html`<div class="figure" style="width: ${figureWidth}%">
@@ -61,7 +63,7 @@ function renderFigure(report, opening, figure) {
       <img src="${report.images.photoUris.get(photo.id)}" />
       ${renderDimensionLines(report, opening, figure)}
     </div>
-    <div class="caption">${photo.caption}</div>
+    <div class="caption"><b>${name}</b> ${photo.caption}</div>
   </div>`;
 }
 

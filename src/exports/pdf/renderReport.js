@@ -31,8 +31,7 @@ export async function renderReport(report, job) {
         ${trustMarkup(`<style>${marginStyle}${REPORT_STYLES}</style>`)}
       </head>
       <body>
-        ${summary}
-        ${openings.length > 0 && html`<div class="new-page">${openingBlocks}</div>`}
+        ${summary} ${openingBlocks}
       </body>
     </html>`;
   return page.source;

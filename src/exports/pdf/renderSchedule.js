@@ -58,14 +58,14 @@ export function renderSchedule(report) {
     <table class="data schedule">
       <thead>
         <tr>
-          <th style="width: 10%">${t('report.label')}</th>
+          <th class="label">${t('report.label')}</th>
           <th>${t('report.type')}</th>
-          <th style="width: 17%">${t('report.roomAndFloor')}</th>
-          <th style="width: 16%" class="number">
+          <th style="width: 15%">${t('report.roomAndFloor')}</th>
+          <th style="width: 15%" class="number">
             ${t('sizes.smallestOpening')}
           </th>
-          <th style="width: 20%" class="number">${t('report.sizeToOrder')}</th>
-          <th style="width: 13%" class="check">${t('report.check')}</th>
+          <th style="width: 19%" class="number">${t('report.sizeToOrder')}</th>
+          <th style="width: 12%" class="check">${t('report.check')}</th>
         </tr>
       </thead>
       <tbody>

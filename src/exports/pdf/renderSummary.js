@@ -7,6 +7,8 @@ import {renderHeader} from './renderHeader';
 import {renderLegend} from './renderLegend';
 import {renderSchedule} from './renderSchedule';
 
+const MAX_SHORT_LABEL_LENGTH = 5;
+
 function renderWarnings({t, openings}) {
   const rows = openings.flatMap(({label, evaluation}) =>
     evaluation.warnings.map(warning => {
@@ -14,7 +16,7 @@ function renderWarnings({t, openings}) {
       return html`<div class="unbroken">
         <table class="data">
           <tr>
-            <td style="width: 10%"><b>${label}</b></td>
+            <td class="label"><b>${label}</b></td>
             <td style="width: 30%" class="strong">${title}</td>
             <td class="muted">${detail}</td>
           </tr>
@@ -48,7 +50,10 @@ function renderOmittedFiles(report) {
 }
 
 export function renderSummary(report) {
-  return [
+  const hasLongLabels = report.openings.some(
+    ({label}) => label.length > MAX_SHORT_LABEL_LENGTH,
+  );
+  const sections = [
     renderHeader(report),
     renderSchedule(report),
     renderWarnings(report),
@@ -56,4 +61,5 @@ export function renderSummary(report) {
     renderOmittedFiles(report),
     renderLegend(report),
   ];
+  return html`<div class="${hasLongLabels && 'long-labels'}">${sections}</div>`;
 }

@@ -7,12 +7,13 @@ const MUTED = PRINT_PALETTE.muted;
 export const PAGE_MARGIN_STYLE = '@page {size: A4; margin: 36pt}';
 
 // Blocks, tables and floats only: WebKit breaks pages badly inside flex and grid.
+// An opening that is longer than a page still breaks, between its .unbroken blocks.
 export const REPORT_STYLES = `
 * {box-sizing: border-box; -webkit-print-color-adjust: exact; print-color-adjust: exact}
 html {-webkit-text-size-adjust: 100%}
 body {
   margin: 0; color: ${colors.text}; word-wrap: break-word;
-  font: 11px/1.4 -apple-system, Roboto, 'Helvetica Neue', Arial, sans-serif;
+  font: 11.5px/1.4 -apple-system, Roboto, 'Helvetica Neue', Arial, sans-serif;
 }
 h1 {margin: 0; font-size: 27px; line-height: 1.15; letter-spacing: -0.3px}
 h2 {margin: 0; padding: 22px 0 6px; font-size: 15px}
@@ -20,8 +21,7 @@ h3 {display: inline; margin: 0 6px 0 0; font-size: 19px; line-height: 1.2}
 p {margin: 0}
 table {width: 100%; border-collapse: collapse; table-layout: fixed; font: inherit}
 th, td {padding: 0; text-align: left; vertical-align: top}
-tr, td, .unbroken {page-break-inside: avoid}
-.new-page {page-break-before: always}
+tr, td, .unbroken, .opening {page-break-inside: avoid}
 .block {padding-top: 10px}
 .strong {font-weight: 600}
 .muted, .detail, .lead, .caption, .unit {color: ${MUTED}}
@@ -47,6 +47,7 @@ h1 .tag {vertical-align: middle}
 .warning {color: ${colors.warningText}; background: ${colors.warningTint}; border: 1px solid ${colors.warningLine}}
 .error {color: ${colors.errorText}; background: ${colors.errorTint}; border: 1px solid}
 .notice {margin-top: 6px; padding: 6px 10px 6px 30px; border-radius: 8px}
+.notice div {color: ${colors.text}}
 .notice .icon {float: left; width: 14px; height: 14px; margin: 1px 0 0 -21px}
 
 .title, .heading {border-bottom: 2px solid ${colors.text}}
@@ -58,13 +59,13 @@ h1 .tag {vertical-align: middle}
 .mark {width: 46px; height: 46px; vertical-align: bottom}
 .logo {max-width: 160px; max-height: 54px; margin-bottom: 4px; vertical-align: bottom}
 .facts td {padding: 12px 10px 8px 0}
-.totals {margin: 0 -8px}
-.totals table {border-collapse: separate; border-spacing: 8px}
-.totals td {padding: 10px 13px; border-radius: 9px; background: ${colors.background}}
-.totals td:last-child {width: 37%}
+.totals {margin-top: 8px; border-collapse: separate; border-spacing: 0}
+.totals .gap {width: 8px}
+.totals .tile {padding: 10px 13px; border-radius: 9px; background: ${colors.background}}
+.totals .tile:last-child {width: 37%}
 .total {font-size: 20px; font-weight: 700; line-height: 1.3; white-space: nowrap}
 .empty, .no-drawing {border: 1px dashed ${colors.borderStrong}; border-radius: 9px; text-align: center}
-.empty {margin-top: 16px; padding: 56px 16px; font-size: 15px; font-weight: 700}
+.empty {margin-top: 24px; padding: 56px 16px; font-size: 15px; font-weight: 700}
 .no-drawing {padding: 68px 24px; color: ${MUTED}}
 
 .data th, .data td {padding: 7px 6px; vertical-align: baseline}
@@ -73,10 +74,13 @@ h1 .tag {vertical-align: middle}
 .data th:first-child, .data td:first-child {padding-left: 0}
 .data th:last-child, .data td:last-child {padding-right: 0}
 .data .check {padding-left: 16px}
+.label {width: 8%}
+.long-labels .label {width: 16%}
 .compact th, .compact td {padding: 4.5px 4px}
+.compact, .notice {font-size: 11px}
 .legend td {padding: 4px 4px 0; font-size: 10px; text-align: center}
 
-.opening + .opening > :first-child {margin-top: 26px}
+.opening {margin-top: 28px}
 .heading td {padding-bottom: 6px; vertical-align: baseline}
 .heading .number {width: 46%}
 .heading .size {margin-left: 4px; font-size: 20px; line-height: 1.2}

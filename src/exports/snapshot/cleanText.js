@@ -1,8 +1,8 @@
 const LINE_BREAK_PATTERN = /\r\n|[\r\v\f\u0085\u2028\u2029]/g;
-// The complement of XML 1.0's `Char`, plus DEL and the C1 controls. With the
-// `u` flag, it matches an unpaired surrogate but not an emoji.
-const ILLEGAL_CHARACTER_PATTERN =
-  /[^\t\n\x20-\x7E\xA0-\uD7FF\uE000-\uFFFD\u{10000}-\u{10FFFF}]/gu;
+// XML 1.0's `Char` without DEL and the C1 controls. It has no `u` flag, because
+// Babel's translation of that flag mishandles an unpaired surrogate.
+const LEGAL_TEXT_PATTERN =
+  /[\t\n\x20-\x7E\xA0-\uD7FF\uE000-\uFFFD]+|[\uD800-\uDBFF][\uDC00-\uDFFF]/g;
 const REPLACEMENT_CHARACTER = '\uFFFD';
 
 /**
@@ -10,11 +10,10 @@ const REPLACEMENT_CHARACTER = '\uFFFD';
  * every format holds the same text. A required text never becomes empty.
  */
 export function cleanText(text) {
-  const cleanedText = text
+  const legalParts = text
     .replace(LINE_BREAK_PATTERN, '\n')
-    .replace(ILLEGAL_CHARACTER_PATTERN, '')
-    .trim();
-  return cleanedText || REPLACEMENT_CHARACTER;
+    .match(LEGAL_TEXT_PATTERN);
+  return legalParts?.join('').trim() || REPLACEMENT_CHARACTER;
 }
 
 /** Returns a copy of `record` with cleanText applied to each of `fields`. */

@@ -84,6 +84,7 @@ export default {
       depthAndSill: 'Wall depth · sill height',
     },
     clearances: 'Clearance side / top / bottom',
+    photoName: '{{label}}, photo {{number}}',
     noDrawing: 'There is no frame size to draw.',
     set: 'Set',
     element: 'Element',
