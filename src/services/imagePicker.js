@@ -12,13 +12,11 @@ function getErrorCode({errorCode, errorMessage = ''}, fallbackCode) {
   return isPermissionDenied ? 'permissionDenied' : fallbackCode;
 }
 
-function convertAsset({uri, width}) {
-  // iOS ignores load errors, such as an iCloud photo while offline.
-  if (!uri || !(width > 0)) {
-    throw new AppError(
-      'imageUnreadable',
-      `Picked image has no pixels: uri=${uri}, width=${width}`,
-    );
+// iOS ignores load errors, such as an iCloud photo while offline. The resizer
+// rejects that one file, so the other picked photos are kept.
+function convertAsset({uri}) {
+  if (!uri) {
+    throw new AppError('imageUnreadable', 'The picked asset has no uri');
   }
   return {path: convertUriToPath(uri)};
 }

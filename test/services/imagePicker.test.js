@@ -83,14 +83,27 @@ describe('pickPhotos', () => {
     });
   });
 
-  test.each([
-    {errorCode: 'others'},
-    {assets: [{uri: 'file:///tmp/a.jpg', width: 0, height: 0}]},
-  ])('rejects %j with imageUnreadable', async response => {
-    launchImageLibrary.mockResolvedValue(response);
+  test('keeps the other photos when one did not load', async () => {
+    launchImageLibrary.mockResolvedValue({
+      assets: [
+        {uri: 'file:///tmp/a.jpg', width: 0, height: 0},
+        {uri: 'file:///tmp/b.jpg', width: 800, height: 600},
+      ],
+    });
 
-    await expect(imagePicker.pickPhotos({limit: 1})).rejects.toMatchObject({
-      code: 'imageUnreadable',
+    expect(await imagePicker.pickPhotos({limit: 2})).toContainEqual({
+      path: '/tmp/b.jpg',
     });
   });
+
+  test.each([{errorCode: 'others'}, {assets: [{}]}])(
+    'rejects %j with imageUnreadable',
+    async response => {
+      launchImageLibrary.mockResolvedValue(response);
+
+      await expect(imagePicker.pickPhotos({limit: 1})).rejects.toMatchObject({
+        code: 'imageUnreadable',
+      });
+    },
+  );
 });

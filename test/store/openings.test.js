@@ -94,7 +94,7 @@ describe('with a set', () => {
     const newId = await saveWindowSet(store, {
       projectId,
       newOpening: {label: 'B1', type: 'balconyDoor'},
-      previousOpeningId: openingId,
+      loadedSet: await getWindowSet(store, openingId),
       values: SET_VALUES,
     });
     expect(await getWindowSet(store, openingId)).toBeNull();

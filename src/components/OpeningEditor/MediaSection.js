@@ -21,9 +21,13 @@ export function MediaSection({
 
   const mediaProps = {openingId, isReadOnly, ensureOpeningStored};
   return (
-    <View ref={ref} collapsable={false} style={styles.section}>
-      <PhotoStrip {...mediaProps} units={units} />
-      <AttachmentList {...mediaProps} />
+    <View ref={ref} collapsable={false} style={styles.media}>
+      <View style={styles.mediaColumn}>
+        <PhotoStrip {...mediaProps} units={units} />
+      </View>
+      <View style={styles.mediaColumn}>
+        <AttachmentList {...mediaProps} />
+      </View>
     </View>
   );
 }

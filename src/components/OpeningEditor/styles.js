@@ -5,6 +5,9 @@ export const useStyles = createThemedStyles(({colors, radii, spacing}) => ({
   columns: {flex: 1, flexDirection: 'row'},
   content: {maxWidth: '100%', paddingTop: 0},
   section: {gap: spacing.md},
+  // Side by side on a wide tablet.
+  media: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md},
+  mediaColumn: {flexGrow: 1, flexShrink: 1, flexBasis: 320, minWidth: 0},
   group: {gap: spacing.xs},
   fieldRow: {flexDirection: 'row', gap: spacing.sm},
   roomField: {flex: 2},

@@ -27,10 +27,9 @@ export const AttachmentSection = memo(function AttachmentSectionView({
   const {t} = useTranslation();
   const styles = useStyles();
   const adding = useAttachmentAdding({openingId, ensureOpeningStored});
-  const attachments = query.records;
+  const attachments = query.data ?? [];
   const storedFiles = useStoredFiles(listLocalPaths(attachments));
-  const isEmpty =
-    query.isLoaded && attachments.length === 0 && !adding.progress;
+  const isEmpty = query.data?.length === 0 && !adding.progress;
 
   return (
     <View style={styles.section}>

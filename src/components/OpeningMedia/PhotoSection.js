@@ -29,11 +29,12 @@ export const PhotoSection = memo(function PhotoSectionView({
   const {t} = useTranslation();
   const styles = useStyles();
   const adding = usePhotoAdding({openingId, ensureOpeningStored});
-  const storedFiles = useStoredFiles(listLocalPaths(query.records));
+  const records = query.data ?? [];
+  const storedFiles = useStoredFiles(listLocalPaths(records));
   const [viewerPhotoId, setViewerPhotoId] = useState(null);
   const [sheetPhotoId, setSheetPhotoId] = useState(null);
 
-  const photos = query.records.map(photo => ({
+  const photos = records.map(photo => ({
     ...photo,
     fileState: getFileState(photo, storedFiles),
   }));
@@ -57,7 +58,7 @@ export const PhotoSection = memo(function PhotoSectionView({
           onRetry={() => adding.runTask(adding.failure.task)}
         />
       )}
-      {isReadOnly && query.isLoaded && count === 0 ? (
+      {isReadOnly && query.data && count === 0 ? (
         <Caption>{t('photos.none')}</Caption>
       ) : (
         <View style={styles.strip}>

@@ -42,7 +42,7 @@ export function useSetCommands({form, editor, projectId, openings, storedSet}) {
         newOpening: openingId
           ? null
           : createNewOpening(openings, values.elements),
-        previousOpeningId: findOpeningId(storedSet?.openingId),
+        loadedSet: storedSet,
         values,
       });
       leaveScreen(t('setEditor.saved'));

@@ -19,3 +19,4 @@ export async function listAttachments(store, openingId) {
   );
   return markDownloads(store, 'attachment', records);
 }
+listAttachments.recordTypes = ['attachment'];

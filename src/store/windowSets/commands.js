@@ -3,22 +3,26 @@ import {parseValues, windowSetSchema} from 'domain/schemas';
 import {createOpeningChange} from '../openings/commands';
 import {getEditableOpening} from '../openings/queries';
 import {createDeletion, createSave} from '../records/changes';
+import {keepOverwrittenSet} from 'store/sync/keepOverwrittenSet';
 import {createWindowSetCopy} from './createWindowSetCopy';
 import {getWindowSet} from './queries';
 
 /**
  * Stores `values` as the set of the opening `openingId`, or of a new opening
- * with the values `newOpening`. `previousOpeningId` is the opening that held
- * the set when editing began, or null for a new set. Resolves to the opening's id.
+ * with the values `newOpening`. `loadedSet` is the stored set that editing began
+ * with, or null for a new set. Resolves to the opening's id.
  */
 export function saveWindowSet(
   store,
-  {projectId, openingId, newOpening, previousOpeningId = null, values},
+  {projectId, openingId, newOpening, loadedSet = null, values},
 ) {
   return store.writeChanges(async () => {
     const fields = parseValues(windowSetSchema, values);
     const id = newOpening ? store.createId() : openingId;
-    const changes = [];
+    const previousOpeningId = loadedSet?.openingId;
+    const changes = loadedSet
+      ? await keepOverwrittenSet(store, projectId, loadedSet)
+      : [];
     if (newOpening) {
       changes.push(
         await createOpeningChange(store, {projectId, id, values: newOpening}),

@@ -1,6 +1,8 @@
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {ROUTES} from 'navigation/routes';
 import {getProjectOverview} from 'store/projects/contents';
+import {listOpeningConflicts} from 'store/sync/conflicts';
+import {saveWindowSet} from 'store/windowSets/commands';
 import {
   DOOR,
   enterReading,
@@ -141,4 +143,23 @@ test('Laser mode keeps the screen awake', async () => {
   const {services} = await renderSetEditor();
 
   expect(services.keepAwake.isEnabled).toBe(true);
+});
+
+test('Save keeps sizes that arrived while the form was open', async () => {
+  const {store, projectId, getStoredSet} = await renderSetEditor({
+    elements: [WINDOW],
+  });
+  const loadedSet = await getStoredSet();
+  const {openingId} = loadedSet;
+  const values = {name: 'Set', elements: [{...WINDOW, width: 790}]};
+  await act(() =>
+    saveWindowSet(store, {projectId, openingId, loadedSet, values}),
+  );
+
+  await enterReading('Element width', '850');
+  await pressButton('Save');
+
+  expect(await listOpeningConflicts(store, openingId)).toMatchObject([
+    {windowSet: {elements: [{width: 790}]}},
+  ]);
 });
