@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {ListGroup} from 'common/List/ListGroup';
+import {BackupRows} from 'components/Backup/BackupRows';
 import {SyncSettings} from 'components/Sync/SyncSettings';
 import {Section} from './Section';
 
@@ -9,6 +10,7 @@ export function DataSection() {
     <Section title={t('settings.sections.data')}>
       <ListGroup>
         <SyncSettings />
+        <BackupRows />
       </ListGroup>
     </Section>
   );
