@@ -126,6 +126,22 @@ test('a dragged opening keeps its position after a restart', async ({
   await expect(getRows(page)).toHaveText(expectedLabels);
 });
 
+test('an opening can be dragged in a scrolled list', async ({app, page}) => {
+  await app.seed({projects: [{name: 'Flat 4B', openings: Array(24).fill({})}]});
+  await app.tap('Flat 4B');
+  await getRows(page).first().hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 800);
+    await expect(getButton(page, 'Close project')).toBeInViewport({
+      timeout: 200,
+    });
+  }).toPass();
+
+  await dragBy(page, page.getByTestId('drag-handle').nth(-2), {deltaY: 100});
+
+  await expect(getRows(page).last()).toHaveText(/^W23/);
+});
+
 test('a closed project is read-only until it is reopened', async ({
   app,
   page,

@@ -1,5 +1,4 @@
 import {useCallback, useLayoutEffect, useRef, useState} from 'react';
-import {useWindowDimensions} from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
 import {isReadOnly} from 'domain/statusTransitions';
 import {useLengthFormat} from 'hooks/useLengthFormat';
@@ -8,19 +7,11 @@ import {OpeningMenu} from './OpeningMenu';
 import {OpeningRow} from './OpeningRow';
 import {useStyles} from './styles';
 import {useOpeningOrder} from './useOpeningOrder';
+import {useRenderWindow} from './useRenderWindow';
 
-const TYPICAL_ROW_HEIGHT = 98;
-const TYPICAL_HEIGHT_WITHOUT_ROWS = 380;
 // Above the distance at which scrolling and the iOS back swipe begin, so that
 // the list's pan gesture does not take their touches.
 const DRAG_ACTIVATION_DISTANCE = 20;
-// The order is stored when this spring settles. The library's default is
-// overdamped, and with Reanimated 4 it takes over a second.
-const DROP_SPRING = {mass: 0.2, stiffness: 250, damping: 14};
-
-// In screen heights. The screen opens with little more than its visible rows.
-const WINDOW_SIZE_AT_TOP = 1.5;
-const WINDOW_SIZE_SCROLLED = 5;
 
 const getOpeningId = opening => opening.id;
 
@@ -34,13 +25,12 @@ export function OpeningList({
 }) {
   const styles = useStyles();
   const lengthFormat = useLengthFormat(project.units);
-  const {height} = useWindowDimensions();
   const {openings, moveOpening} = useOpeningOrder(project.id, storedOpenings);
   const [menuOpeningId, setMenuOpeningId] = useState(null);
   const isEditable = !isReadOnly(project);
-  const visibleRowCount = Math.max(
-    1,
-    Math.ceil((height - TYPICAL_HEIGHT_WITHOUT_ROWS) / TYPICAL_ROW_HEIGHT),
+  const {isFooterNeeded, renderWindowProps} = useRenderWindow(
+    openings.length,
+    isScrolled,
   );
 
   // A stable callback, so that a reorder does not render every row again.
@@ -72,19 +62,17 @@ export function OpeningList({
   return (
     <>
       <DraggableFlatList
+        {...renderWindowProps}
         data={openings}
         keyExtractor={getOpeningId}
         renderItem={renderRow}
         ListHeaderComponent={header}
         ListEmptyComponent={<NoOpenings isEditable={isEditable} />}
-        ListFooterComponent={footer}
+        ListFooterComponent={isFooterNeeded ? footer : null}
         onDragEnd={({from, to}) => moveOpening(from, to)}
         onScrollOffsetChange={onScroll}
         activationDistance={DRAG_ACTIVATION_DISTANCE}
-        animationConfig={DROP_SPRING}
-        initialNumToRender={visibleRowCount}
-        maxToRenderPerBatch={visibleRowCount}
-        windowSize={isScrolled ? WINDOW_SIZE_SCROLLED : WINDOW_SIZE_AT_TOP}
+
         containerStyle={styles.growing}
         style={styles.growing}
         contentContainerStyle={styles.listContent}

@@ -7,7 +7,7 @@ import {EmptyState} from 'common/EmptyState/EmptyState';
 import {buildEmptyIllustration} from 'domain/drawing/buildEmptyIllustration';
 import {useStyles} from './styles';
 
-export function NoProjects({onCreate}) {
+export function NoProjects({onCreate, onImport}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const {bottom} = useSafeAreaInsets();
@@ -27,6 +27,12 @@ export function NoProjects({onCreate}) {
           icon="plus"
           label={t('projectList.create')}
           onPress={onCreate}
+        />
+        <Button
+          variant="text"
+          icon="download"
+          label={t('projectList.import')}
+          onPress={onImport}
         />
       </EmptyState>
     </ScrollView>

@@ -3,6 +3,7 @@ import {Header} from 'common/Header/Header';
 import {IconButton} from 'common/IconButton/IconButton';
 import {QueryState} from 'common/QueryState/QueryState';
 import {Screen} from 'common/Screen/Screen';
+import {useProjectImport} from 'components/Import/useProjectImport';
 import {useIsTablet} from 'hooks/useIsTablet';
 import {useStoreQuery} from 'hooks/useStoreQuery';
 import {ROUTES} from 'navigation/routes';
@@ -15,6 +16,7 @@ export function ProjectList({navigation}) {
   const {t} = useTranslation();
   const isTablet = useIsTablet();
   const query = useStoreQuery(listProjects);
+  const {startImport, importSheet} = useProjectImport();
   const projects = query.data;
   const hasProjects = projects?.length > 0;
   const openForm = () => navigation.navigate(ROUTES.ProjectForm);
@@ -22,6 +24,13 @@ export function ProjectList({navigation}) {
   return (
     <Screen>
       <Header isLarge leading="none" title={t('navigation.projects')}>
+        {hasProjects && (
+          <IconButton
+            icon="download"
+            label={t('projectList.import')}
+            onPress={startImport}
+          />
+        )}
         {!isTablet && (
           <IconButton
             icon="settings"
@@ -31,9 +40,12 @@ export function ProjectList({navigation}) {
         )}
       </Header>
       {!projects && <QueryState query={query} />}
-      {projects?.length === 0 && <NoProjects onCreate={openForm} />}
+      {projects?.length === 0 && (
+        <NoProjects onCreate={openForm} onImport={startImport} />
+      )}
       {hasProjects && <FilteredProjects projects={projects} />}
       {hasProjects && <CreateButton onPress={openForm} />}
+      {importSheet}
     </Screen>
   );
 }

@@ -55,6 +55,18 @@ describe('a new project', () => {
     });
   });
 
+  test('is not hidden by the list’s filter', async () => {
+    await renderProjectRoute(ROUTES.ProjectList, {status: 'closed'});
+    await pressRadio('Closed 1');
+    await pressButton('Create project');
+    await typeText('Name', 'Cottage');
+
+    await pressButton('Save');
+    await pressButton('Back');
+
+    expect(screen.getByRole('button', {name: /Cottage/})).toBeOnTheScreen();
+  });
+
   test('needs a name', async () => {
     const {store} = await renderNewForm();
 

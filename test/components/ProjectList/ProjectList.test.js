@@ -102,6 +102,18 @@ test('a card opens its project', async () => {
   });
 });
 
+test.each([
+  ['the empty state', []],
+  ['the list', PROJECTS],
+])('Import project on %s opens the file picker', async (name, projects) => {
+  const {services} = await renderList(projects);
+  const pickDocument = jest.spyOn(services.documentPicker, 'pickDocument');
+
+  await pressButton('Import project');
+
+  expect(pickDocument).toHaveBeenCalledWith({kind: 'import'});
+});
+
 test('the filter is remembered after a restart', async () => {
   const {services, unmount} = await renderList(PROJECTS);
   await pressRadio('Closed 1');
