@@ -1,5 +1,3 @@
-import ArchiveIcon from './icons/archive.svg';
-import ArchiveRestoreIcon from './icons/archive-restore.svg';
 import ArrowDownIcon from './icons/arrow-down.svg';
 import ArrowLeftIcon from './icons/arrow-left.svg';
 import ArrowRightIcon from './icons/arrow-right.svg';
@@ -27,7 +25,6 @@ import CornerDownLeftIcon from './icons/corner-down-left.svg';
 import CrosshairIcon from './icons/crosshair.svg';
 import DatabaseIcon from './icons/database.svg';
 import DeleteIcon from './icons/delete.svg';
-import DoorOpenIcon from './icons/door-open.svg';
 import DownloadIcon from './icons/download.svg';
 import EllipsisIcon from './icons/ellipsis.svg';
 import ExternalLinkIcon from './icons/external-link.svg';
@@ -47,9 +44,6 @@ import LanguagesIcon from './icons/languages.svg';
 import LockIcon from './icons/lock.svg';
 import LockOpenIcon from './icons/lock-open.svg';
 import MapPinIcon from './icons/map-pin.svg';
-import Maximize2Icon from './icons/maximize-2.svg';
-import MoveHorizontalIcon from './icons/move-horizontal.svg';
-import PaperclipIcon from './icons/paperclip.svg';
 import PencilIcon from './icons/pencil.svg';
 import PencilRulerIcon from './icons/pencil-ruler.svg';
 import PlusIcon from './icons/plus.svg';
@@ -74,8 +68,6 @@ import XIcon from './icons/x.svg';
 
 // Keys are the Lucide icon names.
 export const ICONS = {
-  archive: ArchiveIcon,
-  'archive-restore': ArchiveRestoreIcon,
   'arrow-down': ArrowDownIcon,
   'arrow-left': ArrowLeftIcon,
   'arrow-right': ArrowRightIcon,
@@ -103,7 +95,6 @@ export const ICONS = {
   crosshair: CrosshairIcon,
   database: DatabaseIcon,
   delete: DeleteIcon,
-  'door-open': DoorOpenIcon,
   download: DownloadIcon,
   ellipsis: EllipsisIcon,
   'external-link': ExternalLinkIcon,
@@ -123,9 +114,6 @@ export const ICONS = {
   lock: LockIcon,
   'lock-open': LockOpenIcon,
   'map-pin': MapPinIcon,
-  'maximize-2': Maximize2Icon,
-  'move-horizontal': MoveHorizontalIcon,
-  paperclip: PaperclipIcon,
   pencil: PencilIcon,
   'pencil-ruler': PencilRulerIcon,
   plus: PlusIcon,

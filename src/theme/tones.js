@@ -1,13 +1,4 @@
-/** A tone is the colour pair `<tone>Text` on `<tone>Tint`. */
-export const TONES = [
-  'accent',
-  'success',
-  'warning',
-  'error',
-  'info',
-  'neutral',
-];
-
+// A tone is the colour pair `<tone>Text` on `<tone>Tint`.
 export const STATUS_TONES = {
   draft: 'info',
   active: 'success',

@@ -1,5 +1,6 @@
 import {darkColors, lightColors} from 'theme/colors';
-import {TONES} from 'theme/tones';
+
+const TONES = ['accent', 'success', 'warning', 'error', 'info', 'neutral'];
 
 // https://www.w3.org/TR/WCAG22/#dfn-relative-luminance
 function getLuminance(hexColor) {
