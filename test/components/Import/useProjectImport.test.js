@@ -1,0 +1,119 @@
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {ROUTES} from 'navigation/routes';
+import {deleteProject} from 'store/projects/commands';
+import {listProjects} from 'store/projects/queries';
+import {
+  PROJECT,
+  createBackupBytes,
+  createDevice,
+  exportBytes,
+} from '../../imports/support/fixtures';
+import {renderApp} from '../../support/renderApp';
+
+const press = async (name, role = 'button') =>
+  fireEvent.press(await screen.findByRole(role, {name}));
+const listNames = async store =>
+  (await listProjects(store)).map(({name}) => name).sort();
+const waitForClose = () =>
+  waitFor(() => expect(screen.queryByText('picked.zip')).toBeNull());
+
+async function startImport(content, services) {
+  const app = await renderApp({services});
+  app.services.documentPicker.queueResult({content, name: 'picked.zip'});
+  // An empty list has the button in its header and in its empty state.
+  const [button] = await screen.findAllByRole('button', {
+    name: 'Import project',
+  });
+  fireEvent.press(button);
+  return app;
+}
+
+async function startConflictingImport(projects = [PROJECT]) {
+  const device = await createDevice(projects);
+  return startImport(await createBackupBytes(device), device.services);
+}
+
+test('Open project shows the imported project', async () => {
+  const source = await createDevice([PROJECT]);
+  const {navigation} = await startImport(await createBackupBytes(source));
+
+  await press('Open project');
+
+  await waitFor(() =>
+    expect(navigation.getCurrentRoute()).toMatchObject({
+      name: ROUTES.ProjectDetail,
+      params: {projectId: source.projectIds[0]},
+    }),
+  );
+  await screen.findByText('Tür');
+});
+
+test('a JSON file says how many photos and attachments it lacks', async () => {
+  await startImport(await exportBytes(await createDevice([PROJECT]), 'json'));
+
+  expect(
+    await screen.findByText('2 photos are not in this file'),
+  ).toBeOnTheScreen();
+  expect(
+    screen.getByText('1 attachment is not in this file'),
+  ).toBeOnTheScreen();
+});
+
+test('an existing project is skipped by default', async () => {
+  await startConflictingImport();
+
+  await press('Continue');
+
+  expect(await screen.findByText('Skipped')).toBeOnTheScreen();
+});
+
+test('Import all keeps both of each project', async () => {
+  const {store} = await startConflictingImport([{name: 'A'}, {name: 'B'}]);
+
+  await press('Import all');
+  await press('Continue');
+
+  await screen.findByText('2 projects imported');
+  expect(await listNames(store)).toEqual([
+    'A',
+    'A (imported)',
+    'B',
+    'B (imported)',
+  ]);
+});
+
+test('a deleted project is restored by default', async () => {
+  const device = await createDevice([PROJECT]);
+  const content = await createBackupBytes(device);
+  await deleteProject(device.store, device.projectIds[0]);
+  const {store} = await startImport(content, device.services);
+
+  await screen.findByText('Deleted earlier');
+  await press('Continue');
+
+  await screen.findByText('1 project imported');
+  expect(await listNames(store)).toEqual(['Flat 4B']);
+});
+
+test('closing the question imports nothing and lets the screen lock again', async () => {
+  const {store, services} = await startConflictingImport();
+  await press('Keep both', 'radio');
+
+  await press('Close');
+
+  await waitForClose();
+  expect(await listNames(store)).toEqual(['Flat 4B']);
+  expect(services.keepAwake.isEnabled).toBe(false);
+});
+
+test('another file can be chosen after a refusal', async () => {
+  const {services} = await startImport('label,width');
+  await screen.findByText(/holds no Mullion project/);
+  services.documentPicker.queueResult({
+    content: await createBackupBytes(await createDevice([PROJECT])),
+  });
+
+  await press('Choose another file');
+
+  expect(await screen.findByText('1 project imported')).toBeOnTheScreen();
+});
