@@ -6,6 +6,9 @@ import {changeProjectStatus, markProjectShared} from 'store/projects/commands';
 import {getProject} from 'store/projects/queries';
 import {getSettings} from 'store/settings/queries';
 
+// Otherwise a double tap on the previous dialog's Yes also answers this one.
+const STATUS_QUESTION_DELAY_MS = 400;
+
 /** Returns the steps that follow the system share sheet. */
 export function useShareFollowUp(projectId) {
   const {t} = useTranslation();
@@ -32,9 +35,14 @@ export function useShareFollowUp(projectId) {
     // Read now, since sync may have changed the status during the share.
     const {name, status} = await getProject(store, projectId);
     const {autoActivate} = await getSettings(store);
-    return (
-      status === 'draft' && (autoActivate || askQuestion('activate', {name}))
-    );
+    if (status !== 'draft') {
+      return false;
+    }
+    if (autoActivate) {
+      return true;
+    }
+    await new Promise(resolve => setTimeout(resolve, STATUS_QUESTION_DELAY_MS));
+    return askQuestion('activate', {name});
   }
 
   async function recordShare(contentRevision) {

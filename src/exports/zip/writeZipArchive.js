@@ -1,5 +1,6 @@
 import {appendBinaryChunks, readBinaryFile} from '../binaryFiles';
-import {createZipEncoder} from './createZipEncoder';
+import {createCentralDirectory} from './createCentralDirectory';
+import {encodeEntry} from './encodeEntry';
 import {assertZipFits} from './zipLimits';
 
 /** Resolves to the entry `name` for the existing file at `path`. */
@@ -12,19 +13,20 @@ export async function createZipEntry(fileSystem, name, path) {
  * They are stored uncompressed, since photos and PDFs are compressed already.
  */
 export async function writeZipArchive({entries, path, job}) {
+  if (new Set(entries.map(entry => entry.name)).size < entries.length) {
+    throw new Error('entries contains a duplicate name');
+  }
   await assertZipFits(job.services.fileSystem, entries);
   const totalBytes = entries.reduce((sum, entry) => sum + entry.byteCount, 0);
-  const encoder = createZipEncoder(
-    job,
-    entries.map(entry => entry.name),
-  );
+  const centralDirectory = createCentralDirectory();
   let writtenBytes = 0;
   for (const entry of entries) {
     const content = await readBinaryFile(job, entry);
-    const chunks = await encoder.encodeEntry(entry.name, content);
-    await appendBinaryChunks(job, path, chunks);
+    const encodedEntry = await encodeEntry(job, entry.name, content);
+    await appendBinaryChunks(job, path, encodedEntry.chunks);
+    centralDirectory.addEntry(encodedEntry);
     writtenBytes += entry.byteCount;
     job.reportProgress(writtenBytes / Math.max(totalBytes, 1));
   }
-  await appendBinaryChunks(job, path, await encoder.finish());
+  await appendBinaryChunks(job, path, centralDirectory.getChunks());
 }

@@ -1,5 +1,7 @@
 import JSZip from 'jszip';
 import {runExportJob} from 'exports/job/runExportJob';
+import {shiftToLocalTime} from 'exports/localTime';
+import {createCentralDirectory} from 'exports/zip/createCentralDirectory';
 import {createZipEntry, writeZipArchive} from 'exports/zip/writeZipArchive';
 import {createTestServices} from '../../support/createTestServices';
 
@@ -138,4 +140,35 @@ test('a duplicate entry name is refused', async () => {
   await expect(writeArchive({services}, [entry, entry])).rejects.toThrow(
     'duplicate',
   );
+});
+
+test('the archive equals the one that JSZip writes in a single call', async () => {
+  const services = createTestServices();
+  const bytesByName = {'a.jpg': createBytes(70_000), 'ü/b.pdf': createBytes(9)};
+  const date = shiftToLocalTime(services.clock.getTime());
+  const expectedArchive = new JSZip();
+  Object.entries(bytesByName).forEach(([name, bytes]) =>
+    expectedArchive.file(name, bytes, {date, createFolders: false}),
+  );
+
+  const bytes = await writeArchive(
+    {services},
+    await createEntries(services, bytesByName),
+  );
+
+  const expectedBytes = await expectedArchive.generateAsync({
+    type: 'nodebuffer',
+  });
+  expect(expectedBytes.equals(bytes)).toBe(true);
+});
+
+test('an offset above 2 GB is written as an unsigned integer', () => {
+  const centralDirectory = createCentralDirectory();
+  const directoryRecord = '\0'.repeat(46);
+  centralDirectory.addEntry({chunks: [{length: 0xf0000001}], directoryRecord});
+  centralDirectory.addEntry({chunks: [], directoryRecord});
+
+  const [, record] = centralDirectory.getChunks();
+
+  expect(Buffer.from(record, 'latin1').readUInt32LE(42)).toBe(0xf0000001);
 });
