@@ -4,6 +4,7 @@ import {createPreviewServices} from './browser/createPreviewServices';
 import {createControls} from './createControls';
 import './device/device.css';
 import {installBackButton} from './device/backButton';
+import {installMeasureLayout} from './device/installMeasureLayout';
 import {installSubmitBehavior} from './device/installSubmitBehavior';
 import {installTouchBehavior} from './device/installTouchBehavior';
 import {installTextScale, TextScaleProvider} from './device/textScale';
@@ -20,6 +21,7 @@ export async function startApp(container, parameters) {
     loadFonts(),
   ]);
   installBackButton();
+  installMeasureLayout();
   installSubmitBehavior();
   installTextScale();
   installTouchBehavior();
