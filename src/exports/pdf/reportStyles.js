@@ -12,7 +12,7 @@ export const REPORT_STYLES = `
 * {box-sizing: border-box; -webkit-print-color-adjust: exact; print-color-adjust: exact}
 html {-webkit-text-size-adjust: 100%}
 body {
-  margin: 0; color: ${colors.text}; word-wrap: break-word;
+  margin: 0 1px; color: ${colors.text}; word-wrap: break-word;
   font: 11.5px/1.4 -apple-system, Roboto, 'Helvetica Neue', Arial, sans-serif;
 }
 h1 {margin: 0; font-size: 27px; line-height: 1.15; letter-spacing: -0.3px}

@@ -42,9 +42,12 @@ function createColumnStyle({numberFormat, isBold = false}) {
 function createSheetOptions(columns) {
   const totalWidth = columns.reduce((sum, column) => sum + column.width, 0);
   const pageCount = Math.ceil(totalWidth / MAX_PAGE_WIDTH);
-  const xSplit = pageCount > 1 ? KEY_COLUMN_COUNT : 0;
+  // A wide sheet keeps the opening's number and label in view.
+  const isWide = pageCount > 1;
   return {
-    views: [{state: 'frozen', xSplit, ySplit: 1}],
+    views: [
+      {state: 'frozen', xSplit: isWide ? KEY_COLUMN_COUNT : 0, ySplit: 1},
+    ],
     pageSetup: {
       paperSize: A4_PAPER_SIZE,
       orientation: 'landscape',
@@ -53,7 +56,7 @@ function createSheetOptions(columns) {
       fitToHeight: 0,
       showGridLines: true,
       printTitlesRow: '1:1',
-      printTitlesColumn: 'A:B',
+      printTitlesColumn: isWide ? 'A:B' : undefined,
     },
     // The sheet's name, and the page number and count.
     headerFooter: {oddFooter: '&L&A&R&P / &N'},
