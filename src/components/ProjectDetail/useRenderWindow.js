@@ -1,25 +1,39 @@
+import {useNavigation} from '@react-navigation/native';
+import {useEffect, useState} from 'react';
 import {useWindowDimensions} from 'react-native';
 
 const TYPICAL_ROW_HEIGHT = 98;
 const TYPICAL_HEIGHT_WITHOUT_ROWS = 400;
-const WINDOW_AT_TOP = {windowSize: 1.5, maxToRenderPerBatch: 1};
-const WINDOW_SCROLLED = {windowSize: 5, maxToRenderPerBatch: 8};
+const INITIAL_WINDOW = {windowSize: 1, maxToRenderPerBatch: 1};
+const FULL_WINDOW = {windowSize: 5, maxToRenderPerBatch: 8};
 
 /**
- * Tells the list how much to render. The screen opens with little more than its
- * visible rows, and renders further ahead once `isScrolled`.
+ * Tells the list how much to render. The screen opens with its visible rows
+ * only, and renders ahead after its transition or once `isScrolled`.
  */
 export function useRenderWindow(rowCount, isScrolled) {
+  const navigation = useNavigation();
   const {height} = useWindowDimensions();
+  const [hasTransitionEnded, setHasTransitionEnded] = useState(false);
+  useEffect(
+    () =>
+      navigation.addListener('transitionEnd', () =>
+        setHasTransitionEnded(true),
+      ),
+    [navigation],
+  );
+
   const visibleRowCount = Math.max(
     1,
     Math.ceil((height - TYPICAL_HEIGHT_WITHOUT_ROWS) / TYPICAL_ROW_HEIGHT),
   );
+  const isShortList = rowCount <= 2 * visibleRowCount;
+  const isFullWindow = isShortList || isScrolled || hasTransitionEnded;
   return {
-    isFooterNeeded: isScrolled || rowCount <= 2 * visibleRowCount,
+    isFooterNeeded: isShortList || isScrolled,
     renderWindowProps: {
       initialNumToRender: visibleRowCount,
-      ...(isScrolled ? WINDOW_SCROLLED : WINDOW_AT_TOP),
+      ...(isFullWindow ? FULL_WINDOW : INITIAL_WINDOW),
     },
   };
 }
