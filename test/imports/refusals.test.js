@@ -281,6 +281,23 @@ describe('an unusable entry', () => {
     },
   );
 
+  test('is named if it inflates to many chunks beyond its declared size', async () => {
+    const archive = await packZip(
+      {...files, [ATTACHMENT_NAME]: Buffer.alloc(3_000_000)},
+      {compression: 'DEFLATE'},
+    );
+    const content = patchHeaders(
+      archive,
+      ATTACHMENT_NAME,
+      HEADER_FIELDS.uncompressedSize,
+      1000,
+    );
+
+    expect(await readRefusal(content)).toMatch(
+      `${ATTACHMENT_NAME} in the ZIP is damaged`,
+    );
+  });
+
   test('is refused if it is encrypted', async () => {
     expect(
       await readRefusal(

@@ -1,10 +1,12 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button} from 'common/Button/Button';
+import {Notice} from 'common/Notice/Notice';
 import {ProgressBar} from 'common/ProgressBar/ProgressBar';
 import {BodyStrong, Caption} from 'common/Text/Text';
 import {useStyles} from './styles';
 
+/** Cancel sits above the notice, so that a double tap on Continue cannot hit it. */
 export function ImportProgress({percent, isCancelling, onCancel}) {
   const {t} = useTranslation();
   const styles = useStyles();
@@ -12,23 +14,23 @@ export function ImportProgress({percent, isCancelling, onCancel}) {
   const label = t(`importSheet.${isCancelling ? 'cancelling' : activity}`);
   return (
     <>
-      <View style={styles.progress}>
-        <View aria-hidden style={styles.progressLabels}>
-          <BodyStrong style={styles.texts}>{label}</BodyStrong>
-          <Caption>{t('exportSheet.percent', {percent})}</Caption>
+      <View style={styles.progressRow}>
+        <View style={styles.progress}>
+          <View aria-hidden style={styles.progressRow}>
+            <BodyStrong style={styles.texts}>{label}</BodyStrong>
+            <Caption>{t('exportSheet.percent', {percent})}</Caption>
+          </View>
+          <ProgressBar label={label} progress={percent / 100} />
         </View>
-        <ProgressBar label={label} progress={percent / 100} />
-        <Caption>{t('importSheet.keepOpen')}</Caption>
+        <Button
+          isCompact
+          variant="secondary"
+          label={t('common.cancel')}
+          isDisabled={isCancelling}
+          onPress={onCancel}
+        />
       </View>
-      {/* Compact and to one side, so that a double tap on Continue misses it. */}
-      <Button
-        isCompact
-        variant="secondary"
-        label={t('common.cancel')}
-        isDisabled={isCancelling}
-        onPress={onCancel}
-        style={styles.cancel}
-      />
+      <Notice tone="neutral" detail={t('importSheet.keepOpen')} />
     </>
   );
 }

@@ -4,9 +4,8 @@ export const useStyles = createThemedStyles(({spacing}) => ({
   list: {flexGrow: 0, flexShrink: 1},
   listContent: {gap: spacing.sm},
   texts: {flex: 1},
-  progress: {gap: spacing.sm},
-  progressLabels: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
-  cancel: {alignSelf: 'flex-end'},
+  progress: {flex: 1, gap: spacing.xs},
+  progressRow: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
   bulkActions: {
     flexDirection: 'row',
     flexWrap: 'wrap',

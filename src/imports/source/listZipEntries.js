@@ -21,7 +21,7 @@ configure({
   useWebWorkers: false,
   useCompressionStream: false,
   // Small enough that the work on one chunk does not delay a tap on Cancel.
-  chunkSize: 128 * 1024,
+  chunkSize: 64 * 1024,
 });
 
 class FileRangeReader extends Reader {
