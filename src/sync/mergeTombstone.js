@@ -51,9 +51,15 @@ async function deleteSubtree(store, root, winners) {
   const isAllSeen = records.every(record =>
     hasSeen(getTombstone(record)?.version, record.version),
   );
-  return isAllSeen
-    ? deletion
-    : mergeChangeSets([deletion, await keepUnseenWork(store, root, records)]);
+  if (isAllSeen) {
+    return deletion;
+  }
+  // Pushing the tombstone again removes the unseen originals from iCloud.
+  return mergeChangeSets([
+    deletion,
+    {changes: [markPending(root)]},
+    await keepUnseenWork(store, root, records),
+  ]);
 }
 
 /**

@@ -1,3 +1,7 @@
+import {
+  confirmPushedVersions,
+  requeueUnconfirmedVersions,
+} from 'store/sync/pendingVersions';
 import {adoptAccount, getSyncState, saveSyncTime} from 'store/sync/syncState';
 import {applyIncomingRecords} from './applyIncomingRecords';
 import {downloadFiles} from './downloadFiles';
@@ -23,6 +27,11 @@ export async function runSync(store, syncStore) {
 
   const remainingCount = await pullChanges(store, syncStore);
   await applyIncomingRecords(store);
+  // An empty upload queue was either sent or discarded by a sign-out. Pushing
+  // again writes only what iCloud lacks.
+  if (status.uploadCount === 0) {
+    await requeueUnconfirmedVersions(store);
+  }
   await pushChanges(store, syncStore);
   const missingFileCount = await downloadFiles(store, syncStore);
 
@@ -32,6 +41,9 @@ export async function runSync(store, syncStore) {
   }
   if (finalStatus.isStorageFull) {
     return {state: 'storageFull'};
+  }
+  if (status.uploadCount === 0 && finalStatus.uploadCount === 0) {
+    await confirmPushedVersions(store);
   }
   const transferCount =
     remainingCount + missingFileCount + finalStatus.uploadCount;

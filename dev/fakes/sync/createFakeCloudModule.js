@@ -168,7 +168,7 @@ export function createFakeCloudModule({fileSystem, drive: firstDrive}) {
     switchAccount(nextDrive) {
       drive = nextDrive;
       readChangeCount = 0;
-      items.clear();
+      [...items.keys()].forEach(path => setItem(path, undefined));
       transfers.clear();
       emitChange();
     },

@@ -19,11 +19,20 @@ export function ReadingConflictSheet({
 }) {
   const {t} = useTranslation();
   const store = useStore();
-  const {formatLengthWithUnit} = useLengthFormat(project.units);
+  const {formatLength} = useLengthFormat(project.units);
   const [isRestoredByField, setIsRestoredByField] = useState({});
   const fields = listLostFields(conflict.readings, readings);
   const restoredFields = fields.filter(field => isRestoredByField[field]);
   const count = restoredFields.length;
+
+  const describeReading = valueMm => [
+    {
+      text:
+        valueMm === null
+          ? t('sync.conflicts.noReading')
+          : formatLength(valueMm),
+    },
+  ];
 
   async function applyChoice() {
     const restoredReadings = Object.fromEntries(
@@ -52,13 +61,12 @@ export function ReadingConflictSheet({
       {fields.map(field => (
         <VersionChoice
           key={field}
-          label={t(`fields.${field}`)}
-          currentLines={[
-            readings[field] === null
-              ? t('sync.conflicts.noReading')
-              : formatLengthWithUnit(readings[field]),
-          ]}
-          replacedLines={[formatLengthWithUnit(conflict.readings[field])]}
+          label={t('sync.conflicts.fieldLabel', {
+            field: t(`fields.${field}`),
+            units: project.units,
+          })}
+          currentLines={describeReading(readings[field])}
+          replacedLines={describeReading(conflict.readings[field])}
           isRestored={restoredFields.includes(field)}
           isDisabled={isReadOnly(project)}
           onChange={isRestored =>

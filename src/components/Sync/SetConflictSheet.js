@@ -13,13 +13,12 @@ export function SetConflictSheet({conflict, project, isVisible, onClose}) {
   const {formatSize, formatLength} = useLengthFormat(project.units);
   const [isRestored, setIsRestored] = useState(false);
 
-  function describeElement(element) {
-    const size = formatSize(element);
-    const offset = formatLength(element.bottomOffset);
-    return element.bottomOffset > 0
-      ? t('sync.conflicts.raisedElement', {size, offset})
-      : size;
-  }
+  const describeElement = element => ({
+    text: formatSize(element),
+    note:
+      element.bottomOffset > 0 &&
+      t('sync.conflicts.offset', {offset: formatLength(element.bottomOffset)}),
+  });
 
   async function applyChoice() {
     await (isRestored ? restoreWindowSet : resolveConflict)(store, conflict);
@@ -42,7 +41,7 @@ export function SetConflictSheet({conflict, project, isVisible, onClose}) {
         label={t('sync.conflicts.elementSizes', {units: project.units})}
         currentLines={
           conflict.currentSet?.elements.map(describeElement) ?? [
-            t('sync.conflicts.noSet'),
+            {text: t('sync.conflicts.noSet')},
           ]
         }
         replacedLines={conflict.windowSet.elements.map(describeElement)}

@@ -4,6 +4,7 @@ import {BodyStrong, Footnote, ReadingText} from 'common/Text/Text';
 import {Touchable} from 'common/Touchable/Touchable';
 import {useStyles} from './styles';
 
+/** Each of `lines` is `{text, note}`, where `note` is optional. */
 export function VersionOption({
   groupLabel,
   label,
@@ -13,13 +14,14 @@ export function VersionOption({
   ...touchableProps
 }) {
   const styles = useStyles();
+  const texts = lines.flatMap(({text, note}) => (note ? [text, note] : [text]));
   const Line = isCompact ? BodyStrong : ReadingText;
   return (
     <Touchable
       {...touchableProps}
       role="radio"
       aria-checked={isSelected}
-      aria-label={[groupLabel, label, ...lines].join(', ')}
+      aria-label={[groupLabel, label, ...texts].join(', ')}
       style={[styles.option, isSelected && styles.selectedOption]}>
       <View style={styles.optionHeader}>
         <Footnote
@@ -33,8 +35,11 @@ export function VersionOption({
           color={isSelected ? 'accentText' : 'textMuted'}
         />
       </View>
-      {lines.map((line, index) => (
-        <Line key={index}>{line}</Line>
+      {lines.map(({text, note}, index) => (
+        <View key={index}>
+          <Line>{text}</Line>
+          {Boolean(note) && <Footnote>{note}</Footnote>}
+        </View>
       ))}
     </Touchable>
   );

@@ -87,7 +87,9 @@ export function createICloudSyncStore({cloudModule, eventEmitter, fileSystem}) {
     for (const record of records) {
       await pushRecord(currentSession, record);
     }
-    await cloudModule.signalChange();
+    if (currentSession.container.getUploadCount() > 0) {
+      await cloudModule.signalChange();
+    }
   }
 
   async function pullRecords(cursor) {

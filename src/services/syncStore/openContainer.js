@@ -35,7 +35,11 @@ export async function openContainer(cloudModule, accountId) {
     setMembership(recordPaths, path, isListed && entry.isRecord);
     setMembership(unreadPaths, path, isListed && entry.isRecord);
     setMembership(remotePaths, path, isListed && !change.isDownloaded);
-    setMembership(uploadingPaths, path, isListed && !change.isUploaded);
+    setMembership(
+      uploadingPaths,
+      path,
+      change.isDownloaded && !change.isUploaded,
+    );
     setMembership(refusedPaths, path, change.uploadFailure === 'quota');
     setMembership(
       unreachablePaths,

@@ -14,11 +14,13 @@ export const SYNC_SCHEMA = [
     maxUpdatedAt INTEGER NOT NULL,
     isDeleted INTEGER NOT NULL,
     isPending INTEGER NOT NULL,
+    isUnconfirmed INTEGER NOT NULL DEFAULT 0,
     PRIMARY KEY (id, type)
   )`,
   'CREATE INDEX versionsByProject ON recordVersions (projectId, updatedAt)',
   'CREATE INDEX versionsByOpening ON recordVersions (openingId)',
   'CREATE INDEX pendingVersions ON recordVersions (isPending) WHERE isPending = 1',
+  'CREATE INDEX unconfirmedVersions ON recordVersions (isUnconfirmed) WHERE isUnconfirmed = 1',
   `CREATE TABLE conflicts (
     id TEXT PRIMARY KEY NOT NULL,
     openingId TEXT NOT NULL REFERENCES openings ON DELETE CASCADE,

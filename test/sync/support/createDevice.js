@@ -1,3 +1,4 @@
+import {NIL, v5 as createNameBasedUuid} from 'uuid';
 import {createICloudSyncStore} from 'services/syncStore/createICloudSyncStore';
 import {openStore} from 'store/openStore';
 import {bindDeviceId} from 'store/sync/device';
@@ -9,11 +10,18 @@ import {
   restartServices,
 } from '../../support/createTestServices';
 
-/** Creates a phone that runs the iOS SyncStore over the fake native module. */
-export async function createDevice(drive, services = createTestServices()) {
+/**
+ * Creates a phone that runs the iOS SyncStore over the fake native module. Its
+ * ids are random, unless `name` is given to derive them from.
+ */
+export async function createDevice(
+  drive,
+  {services = createTestServices(), name} = {},
+) {
   const {fileSystem, clock} = services;
   const cloudModule = createFakeCloudModule({fileSystem, drive});
   const device = {services, fileSystem, clock, cloudModule};
+  let idCount = 0;
 
   async function launchApp() {
     device.syncStore = createICloudSyncStore({
@@ -23,6 +31,11 @@ export async function createDevice(drive, services = createTestServices()) {
     });
     device.store = await openStore(device.services);
     await bindDeviceId(device.store, device.syncStore.getInstallationId);
+    if (name) {
+      device.store.deviceId = name;
+      device.store.createId = () =>
+        createNameBasedUuid(`${name}/${idCount++}`, NIL);
+    }
   }
 
   device.restartApp = () => {
@@ -50,7 +63,7 @@ export async function createDevices(deviceCount) {
   const drive = createFakeCloudDrive();
   const devices = [];
   while (devices.length < deviceCount) {
-    devices.push(await createDevice(drive));
+    devices.push(await createDevice(drive, {name: `device-${devices.length}`}));
   }
   return {drive, devices};
 }

@@ -10,6 +10,7 @@ import {createSave} from 'store/records/changes';
 import {getFilePaths, loadRecords} from 'store/records/loadRecords';
 import {versionTable} from 'store/records/versions';
 import {saveWindowSet} from 'store/windowSets/commands';
+import {getWindowSet} from 'store/windowSets/queries';
 
 export function addProject({store}, name = 'Flat 4B') {
   return createProject(store, {name, context: 'replacement', units: 'mm'});
@@ -23,15 +24,16 @@ export function addOpening({store}, projectId, values = {}) {
   });
 }
 
-export function saveSet({store}, {projectId, openingId}, width) {
+export async function saveSet({store}, {projectId, openingId}, width) {
   const values = {
     name: 'Set',
     elements: [{kind: 'fixed', width, height: 1400}],
   };
+  const loadedSet = await getWindowSet(store, openingId);
   return saveWindowSet(store, {
     projectId,
     openingId,
-    previousOpeningId: openingId,
+    loadedSet,
     values,
   });
 }
