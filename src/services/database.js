@@ -16,6 +16,9 @@ export function createDatabase() {
       // Opening the same name twice throws, so a retry reuses the connection.
       connection ??= openConnection({name: DATABASE_NAME});
       await connection.executeAsync('PRAGMA foreign_keys = ON');
+      // Before Android 13, SQLite finds no directory for temporary files, so a
+      // large sort or cascading delete fails with "disk I/O error".
+      await connection.executeAsync('PRAGMA temp_store = MEMORY');
     },
 
     async query(sql, params) {

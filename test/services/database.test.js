@@ -21,9 +21,18 @@ beforeEach(() => {
 test('enables foreign keys before any other statement', async () => {
   await openDatabase();
 
-  expect(connection.executeAsync.mock.calls).toEqual([
-    ['PRAGMA foreign_keys = ON'],
-  ]);
+  expect(connection.executeAsync).toHaveBeenNthCalledWith(
+    1,
+    'PRAGMA foreign_keys = ON',
+  );
+});
+
+test('keeps temporary data in memory', async () => {
+  await openDatabase();
+
+  expect(connection.executeAsync).toHaveBeenCalledWith(
+    'PRAGMA temp_store = MEMORY',
+  );
 });
 
 test('opens one connection when open is called twice', async () => {
