@@ -40,9 +40,30 @@ test.each(['InfoPlist.strings', 'PrivacyInfo.xcprivacy'])(
 );
 
 test('starts the component that index.js registers', () => {
-  expect(readText('ios/Mullion/AppDelegate.swift')).toContain(
+  expect(readText('ios/Mullion/SceneDelegate.swift')).toContain(
     `withModuleName: "${appName}"`,
   );
+});
+
+describe('scene life cycle', () => {
+  test('has one scene, whose delegate is SceneDelegate', () => {
+    expect(infoPlist.UIApplicationSceneManifest).toMatchObject({
+      UIApplicationSupportsMultipleScenes: false,
+      UISceneConfigurations: {
+        UIWindowSceneSessionRoleApplication: [
+          {UISceneDelegateClassName: '$(PRODUCT_MODULE_NAME).SceneDelegate'},
+        ],
+      },
+    });
+  });
+
+  test('has SceneDelegate among the compiled sources', () => {
+    const [sourcesPhase] = xcodeProject.match(
+      /isa = PBXSourcesBuildPhase;[^}]+/,
+    );
+
+    expect(sourcesPhase).toContain('SceneDelegate.swift in Sources');
+  });
 });
 
 test('has an icon without an alpha channel', () => {
