@@ -1,5 +1,6 @@
 import {useCallback} from 'react';
-import {TextInput} from 'react-native';
+import {Platform, TextInput} from 'react-native';
+import {KeyboardController} from 'react-native-keyboard-controller';
 import {useReadingState} from './useReadingController';
 
 /**
@@ -14,6 +15,15 @@ export function MeterTextInput({controller, field, ...inputProps}) {
     input => controller.registerInput(field, input),
     [controller, field],
   );
+
+  function handleFocus() {
+    // Android keeps the previous input's soft keyboard open, over the keypad.
+    if (Platform.OS === 'android') {
+      KeyboardController.dismiss({keepFocus: true});
+    }
+    controller.handleFocus(field);
+  }
+
   return (
     <TextInput
       {...inputProps}
@@ -23,11 +33,12 @@ export function MeterTextInput({controller, field, ...inputProps}) {
       autoComplete="off"
       autoCorrect={false}
       contextMenuHidden
+      disableKeyboardShortcuts
+      spellCheck={false}
       showSoftInputOnFocus={false}
       submitBehavior="submit"
-      blurOnSubmit={false}
       returnKeyType="next"
-      onFocus={() => controller.handleFocus(field)}
+      onFocus={handleFocus}
       onBlur={() => controller.handleBlur(field)}
       onChangeText={newText => controller.handleChangeText(field, newText)}
       onSubmitEditing={({nativeEvent}) =>
