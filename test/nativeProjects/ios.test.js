@@ -66,6 +66,10 @@ describe('scene life cycle', () => {
   });
 });
 
+test('keeps the debug information in a source map, not in the bytecode', () => {
+  expect(readText('ios/.xcode.env')).toMatch(/^export SOURCEMAP_FILE=/m);
+});
+
 test('has an icon without an alpha channel', () => {
   const COLOR_TYPE_OFFSET = 25;
   const RGB_COLOR_TYPE = 2;
