@@ -174,8 +174,8 @@ export default {
       detail: 'Ein Foto klärt Fragen, wenn Sie nicht mehr vor Ort sind.',
     },
     duplicateLabel: {
-      title: 'Bezeichnung doppelt vergeben',
-      detail: 'Eine andere Öffnung in diesem Projekt hat dieselbe Bezeichnung.',
+      title: 'Position doppelt vergeben',
+      detail: 'Eine andere Öffnung in diesem Projekt hat dieselbe Position.',
     },
   },
   validation: {
@@ -260,7 +260,7 @@ export default {
     contextAndUnits: '{{context}} · Rahmenmaße in {{units}}',
     status: 'Status',
     addOpening: 'Neue Öffnung',
-    addSet: 'Kombination',
+    addSet: 'Neue Kombination',
     export: 'Export',
     close: 'Projekt abschließen',
     reopen: 'Wieder öffnen',
@@ -370,9 +370,9 @@ export default {
     help: 'Laser-Hilfe',
   },
   opening: {
-    laserMode: 'Lasermodus',
+    laserMode: 'Laser',
     nextOpening: 'Nächste Öffnung',
-    editDetails: 'Springt zu Typ, Bezeichnung, Raum und Etage',
+    editDetails: 'Springt zu Typ, Position, Raum und Etage',
     notFound: 'Diese Öffnung wurde gelöscht',
     readOnlyTitle: 'Dieses Projekt ist abgeschlossen',
     reopen: 'Wieder öffnen',
@@ -396,7 +396,7 @@ export default {
       sillHeight: 'BRH',
     },
     guide: {
-      idleTitle: 'Von innen gesehen',
+      idleTitle: 'Von innen',
       idle: 'Feld antippen, dann messen oder eintippen',
       fullSpanOnly: 'L-Form: Nur durchgehende Maße ergeben den Rahmen',
       wTop: 'Von Wand zu Wand, oben',
@@ -411,7 +411,7 @@ export default {
       sillHeight: 'Vom Boden bis zur Unterkante der Öffnung',
     },
     type: 'Typ',
-    label: 'Bezeichnung',
+    label: 'Position',
     room: 'Raum',
     floor: 'Etage',
     notes: 'Notizen',
@@ -1013,9 +1013,9 @@ export default {
     },
     hiddenKeyboard: {
       title: 'Die Bildschirmtastatur fehlt',
-      ios: 'Sie ist ausgeblendet, solange das Messgerät verbunden ist. Maße geben Sie weiter mit dem Ziffernblock von Mullion ein, Bezeichnungen werden automatisch nummeriert, Raum und Etage wählen Sie per Fingertipp. Für anderen Text drücken Sie die Tastatur-Taste des Messgeräts, falls vorhanden, oder schalten es kurz aus.',
+      ios: 'Sie ist ausgeblendet, solange das Messgerät verbunden ist. Maße geben Sie weiter mit dem Ziffernblock von Mullion ein, Positionen werden automatisch nummeriert, Raum und Etage wählen Sie per Fingertipp. Für anderen Text drücken Sie die Tastatur-Taste des Messgeräts, falls vorhanden, oder schalten es kurz aus.',
       android:
-        'Der Ziffernblock von Mullion funktioniert für Maße immer. Um bei verbundenem Messgerät Bezeichnungen und Notizen einzugeben, suchen Sie in den Einstellungen nach „Physische Tastatur“ und aktivieren Sie „Bildschirmtastatur verwenden“.',
+        'Der Ziffernblock von Mullion funktioniert für Maße immer. Um bei verbundenem Messgerät Positionen und Notizen einzugeben, suchen Sie in den Einstellungen nach „Physische Tastatur“ und aktivieren Sie „Bildschirmtastatur verwenden“.',
     },
     test: {
       label: 'Testmessung',

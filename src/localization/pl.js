@@ -178,8 +178,8 @@ export default {
       detail: 'Zdjęcie rozwieje wątpliwości po wyjeździe z budowy.',
     },
     duplicateLabel: {
-      title: 'Powtórzone oznaczenie',
-      detail: 'Inny otwór w tym projekcie ma to samo oznaczenie.',
+      title: 'Powtórzony symbol',
+      detail: 'Inny otwór w tym projekcie ma ten sam symbol.',
     },
   },
   validation: {
@@ -380,9 +380,9 @@ export default {
     help: 'Pomoc',
   },
   opening: {
-    laserMode: 'Tryb lasera',
+    laserMode: 'Laser',
     nextOpening: 'Następny otwór',
-    editDetails: 'Przechodzi do typu, oznaczenia, pomieszczenia i piętra',
+    editDetails: 'Przechodzi do typu, symbolu, pomieszczenia i piętra',
     notFound: 'Ten otwór został usunięty',
     readOnlyTitle: 'Ten projekt jest zamknięty',
     reopen: 'Wznów',
@@ -399,10 +399,10 @@ export default {
     confirmCopied: 'Potwierdź pomiary',
     shortFields: {
       wTop: 'Góra',
-      wMid: 'Środek',
+      wMid: 'Środ.',
       wBottom: 'Dół',
       hLeft: 'Lewa',
-      hCentre: 'Środek',
+      hCentre: 'Środ.',
       hRight: 'Prawa',
       diag1: 'Przek. 1',
       diag2: 'Przek. 2',
@@ -410,7 +410,7 @@ export default {
       sillHeight: 'Parapet',
     },
     guide: {
-      idleTitle: 'Widok od wewnątrz',
+      idleTitle: 'Od wewnątrz',
       idle: 'Dotknij pola, potem zmierz lub wpisz',
       fullSpanOnly: 'Kształt L: ościeżnicę wyznaczają tylko pełne wymiary',
       wTop: 'Od muru do muru, u góry',
@@ -425,7 +425,7 @@ export default {
       sillHeight: 'Od podłogi do dolnej krawędzi otworu',
     },
     type: 'Typ',
-    label: 'Oznaczenie',
+    label: 'Symbol',
     room: 'Pomieszczenie',
     floor: 'Piętro',
     notes: 'Notatki',
@@ -745,7 +745,7 @@ export default {
     schedule: 'Zestawienie stolarki',
     sizeNote:
       'Wymiary to szerokość × wysokość w {{unit}}, widok od wewnątrz. Do zamówienia służy zalecany wymiar ościeżnicy albo wymiar zestawu, jeśli otwór go ma. Luzy montażowe są już odjęte.',
-    label: 'Oznaczenie',
+    label: 'Symbol',
     type: 'Typ',
     roomAndFloor: 'Pomieszczenie, piętro',
     sizeToOrder: 'Wymiar do zamówienia',
@@ -1073,9 +1073,9 @@ export default {
     },
     hiddenKeyboard: {
       title: 'Zniknęła klawiatura ekranowa',
-      ios: 'Jest ukryta, gdy dalmierz jest połączony. Wymiary nadal wpiszesz klawiaturą numeryczną Mullion, oznaczenia numerują się same, a pomieszczenie i piętro wybierzesz jednym stuknięciem. Aby wpisać inny tekst, użyj przycisku klawiatury na dalmierzu, jeśli go ma, lub na chwilę wyłącz dalmierz.',
+      ios: 'Jest ukryta, gdy dalmierz jest połączony. Wymiary nadal wpiszesz klawiaturą numeryczną Mullion, symbole numerują się same, a pomieszczenie i piętro wybierzesz jednym stuknięciem. Aby wpisać inny tekst, użyj przycisku klawiatury na dalmierzu, jeśli go ma, lub na chwilę wyłącz dalmierz.',
       android:
-        'Wymiary zawsze wpiszesz klawiaturą numeryczną Mullion. Aby wpisywać oznaczenia i notatki przy połączonym dalmierzu, wyszukaj w Ustawieniach „Klawiatura fizyczna” i włącz „Używaj klawiatury ekranowej”.',
+        'Wymiary zawsze wpiszesz klawiaturą numeryczną Mullion. Aby wpisywać symbole i notatki przy połączonym dalmierzu, wyszukaj w Ustawieniach „Klawiatura fizyczna” i włącz „Używaj klawiatury ekranowej”.',
     },
     test: {
       label: 'Pomiar próbny',
