@@ -441,7 +441,7 @@ export default {
   },
   setEditor: {
     newTitle: 'Neue Kombination',
-    defaultName: 'Kombination {{number}}',
+    defaultName: 'Kombi {{number}}',
     subtitle: 'Nebeneinander · Öffnung {{label}}',
     editDetailsHint: 'Springt zu Name und Öffnung',
     name: 'Name',

@@ -254,7 +254,7 @@ export default {
   sizeRules: {
     clearances: 'Luzy montażowe',
     thresholds: 'Ostrzegaj powyżej',
-    gapSide: 'Na stronę',
+    gapSide: 'Bok',
     gapTop: 'Góra',
     gapBottom: 'Dół',
     tolDiff: 'Różnica szer. lub wys.',
@@ -972,7 +972,7 @@ export default {
       new: 'Luzy: nowy budynek',
       replacement: 'Luzy: wymiana okien',
       thresholds: 'Ostrzegaj powyżej',
-      gapSide: 'Na stronę',
+      gapSide: 'Bok',
       gapTop: 'Góra',
       gapBottom: 'Dół',
       tolDiff: 'Różnica szer. lub wys.',
