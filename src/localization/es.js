@@ -354,7 +354,7 @@ export default {
   },
   readingInput: {
     keypad: 'Teclado numérico',
-    next: 'Sig.',
+    next: 'Seguir',
     previous: 'Campo anterior',
     backspace: 'Borrar',
     hideKeypad: 'Ocultar teclado',

@@ -457,7 +457,7 @@ export default {
   setEditor: {
     newTitle: 'Nouvel ensemble',
     defaultName: 'Ensemble {{number}}',
-    subtitle: 'Rangée horizontale · baie {{label}}',
+    subtitle: 'Horizontal · baie {{label}}',
     editDetailsHint: 'Mène au nom et à la baie',
     name: 'Nom',
     layout: 'Disposition',
