@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {useEffect} from 'react';
+import {useEffect, useRef} from 'react';
 import {useFormState} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {useConfirm} from 'common/Confirm/useConfirm';
@@ -35,8 +35,17 @@ export function useOpeningNavigation({
     return () => unsubscribers.forEach(unsubscribe => unsubscribe());
   }, [navigation, controller]);
 
+  // This form stays on screen until the next opening has loaded.
+  const isReplacedRef = useRef(false);
+
+  function loadOpening(openingId) {
+    isReplacedRef.current = true;
+    onLoadOpening(openingId);
+  }
+
   const afterSave = action => async () => {
     const isSaved =
+      !isReplacedRef.current &&
       controller.commitPending() &&
       (await form.trigger(undefined, {shouldFocus: true})) &&
       (await actions.save());
@@ -60,7 +69,7 @@ export function useOpeningNavigation({
 
   async function duplicate() {
     await actions.ensureStored();
-    onLoadOpening(await duplicateOpening(store, opening.id));
+    loadOpening(await duplicateOpening(store, opening.id));
     showToast(t('opening.duplicated'));
   }
 
@@ -83,7 +92,7 @@ export function useOpeningNavigation({
   return {
     goBack: () => controller.commitPending() && navigation.goBack(),
     finish: afterSave(leave),
-    startNextOpening: afterSave(() => onLoadOpening(null)),
+    startNextOpening: afterSave(() => loadOpening(null)),
     editSet: afterSave(editSet),
     duplicate: afterSave(duplicate),
     confirmDeletion,
