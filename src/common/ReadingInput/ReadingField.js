@@ -1,8 +1,8 @@
 import {memo} from 'react';
-import {Pressable, View} from 'react-native';
-import {Footnote} from 'common/Text/Text';
+import {Pressable} from 'react-native';
 import {useLengthFormat} from 'hooks/useLengthFormat';
 import {useTheme} from 'theme/useTheme';
+import {FieldHeader} from './FieldHeader';
 import {MeterTextInput} from './MeterTextInput';
 import {useStyles} from './styles';
 import {useReadingState} from './useReadingController';
@@ -51,24 +51,7 @@ export const ReadingField = memo(function ReadingField({
       disabled={isReadOnly}
       onPress={() => controller.focusField(field)}
       style={[styles.field, styles[appearance], style]}>
-      <View aria-hidden style={styles.fieldHeader}>
-        <Footnote
-          numberOfLines={2}
-          maxFontSizeMultiplier={1.3}
-          color={LABEL_COLORS[appearance]}
-          style={styles.fieldLabel}>
-          {label}
-        </Footnote>
-        {Boolean(tag) && (
-          <Footnote
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.3}
-            color="infoText"
-            style={styles.fieldTag}>
-            {tag}
-          </Footnote>
-        )}
-      </View>
+      <FieldHeader label={label} color={LABEL_COLORS[appearance]} tag={tag} />
       <MeterTextInput
         controller={controller}
         field={field}

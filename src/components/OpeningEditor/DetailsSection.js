@@ -69,7 +69,7 @@ export function DetailsSection({ref, control, actions, siblings, isReadOnly}) {
           onChangeText={() => {
             isLabelTypedRef.current = true;
           }}
-          style={styles.fill}
+          style={styles.labelField}
         />
         <OpeningTextField
           {...fieldProps}

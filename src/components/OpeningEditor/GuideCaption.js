@@ -22,7 +22,7 @@ export function GuideCaption({controller}) {
     SPAN_FIELDS.includes(field);
   return (
     <View style={styles.guideCaption}>
-      <Heading numberOfLines={1}>
+      <Heading maxFontSizeMultiplier={1.15}>
         {t(field ? `fields.${field}` : 'opening.guide.idleTitle')}
       </Heading>
       <Footnote>

@@ -32,7 +32,7 @@ export function GuideCard({
           onChange={onLaserModeChange}
           style={styles.laserToggle}>
           <Icon name="crosshair" color="accent" />
-          <ControlText style={styles.fill}>
+          <ControlText numberOfLines={2} style={styles.laserLabel}>
             {t('opening.laserMode')}
           </ControlText>
         </Toggle>

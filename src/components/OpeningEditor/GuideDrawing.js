@@ -6,6 +6,10 @@ import {buildMeasuringGuide} from 'domain/drawing/buildMeasuringGuide';
 import {getWarnedFields} from './getWarnedFields';
 import {useOpeningResult} from './useOpeningResult';
 
+// The guide shows proportions only, so a few millimetres need not redraw the wall.
+const SIZE_STEP_MM = 50;
+const roundSize = valueMm => Math.round(valueMm / SIZE_STEP_MM) * SIZE_STEP_MM;
+
 export function GuideDrawing({controller, width, height}) {
   const {t} = useTranslation();
   const {opening, windowSet, evaluation} = useOpeningResult();
@@ -15,7 +19,10 @@ export function GuideDrawing({controller, width, height}) {
     width,
     height,
     openingType: opening.type,
-    openingSize: evaluation,
+    openingSize: {
+      width: roundSize(evaluation.width),
+      height: roundSize(evaluation.height),
+    },
     elements: isLShaped ? windowSet.elements : undefined,
     focusedField,
     warnedFields: getWarnedFields(evaluation),

@@ -10,7 +10,8 @@ export const useStyles = createThemedStyles(({colors, radii, spacing}) => ({
   mediaColumn: {flexGrow: 1, flexShrink: 1, flexBasis: 320, minWidth: 0},
   group: {gap: spacing.xs},
   fieldRow: {flexDirection: 'row', gap: spacing.sm},
-  roomField: {flex: 2},
+  labelField: {flex: 2},
+  roomField: {flex: 3},
   failureBar: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -45,7 +46,8 @@ export const useStyles = createThemedStyles(({colors, radii, spacing}) => ({
     gap: 0,
     paddingTop: spacing.md,
   },
-  guideTexts: {flexGrow: 1, flexShrink: 1, alignSelf: 'stretch'},
+  guideTexts: {flexGrow: 1, flexShrink: 1, minWidth: 0, alignSelf: 'stretch'},
+  laserLabel: {flex: 1, minWidth: 0},
   // Room for two lines, so that the grid stays still when the field changes.
   guideCaption: {flexGrow: 1, minHeight: 64, paddingTop: spacing.xs},
   laserToggle: {borderTopWidth: 1, borderTopColor: colors.border},
