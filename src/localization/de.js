@@ -692,6 +692,8 @@ export default {
     },
     shared: 'Projekt geteilt',
     sharedAndActivated: 'Geteilt und auf Aktiv gesetzt',
+    conflictsDetail:
+      'Zwei Geräte weichen voneinander ab. Wählen Sie vor dem Teilen im Projekt die richtigen Maße.',
   },
   report: {
     title: 'Aufmaßblatt',
@@ -916,12 +918,6 @@ export default {
     sizeRules: {
       new: 'Einbauluft: Neubau',
       replacement: 'Einbauluft: Sanierung',
-      thresholds: 'Warnen über',
-      gapSide: 'Je Seite',
-      gapTop: 'Oben',
-      gapBottom: 'Unten',
-      tolDiff: 'Abweichung Breite/Höhe',
-      tolDiag: 'Differenz Diagonalen',
       names: {
         gapSideNew: 'Neubau: Einbauluft je Seite',
         gapTopNew: 'Neubau: Einbauluft oben',
@@ -929,8 +925,6 @@ export default {
         gapSideRepl: 'Sanierung: Einbauluft je Seite',
         gapTopRepl: 'Sanierung: Einbauluft oben',
         gapBottomRepl: 'Sanierung: Einbauluft unten',
-        tolDiff: 'Abweichung Breite/Höhe',
-        tolDiag: 'Differenz Diagonalen',
       },
       note: 'Neue Projekte beginnen mit diesen Werten.',
     },

@@ -682,6 +682,8 @@ export default {
     },
     shared: 'Project shared',
     sharedAndActivated: 'Shared and marked as Active',
+    conflictsDetail:
+      'Two devices disagree. Choose the right sizes in the project before you share it.',
   },
   report: {
     title: 'Measurement report',
@@ -899,12 +901,6 @@ export default {
     sizeRules: {
       new: 'Clearances: new building',
       replacement: 'Clearances: replacement',
-      thresholds: 'Warn above',
-      gapSide: 'Each side',
-      gapTop: 'Top',
-      gapBottom: 'Bottom',
-      tolDiff: 'Width or height spread',
-      tolDiag: 'Diagonal difference',
       names: {
         gapSideNew: 'New building: clearance each side',
         gapTopNew: 'New building: clearance top',
@@ -912,8 +908,6 @@ export default {
         gapSideRepl: 'Replacement: clearance each side',
         gapTopRepl: 'Replacement: clearance top',
         gapBottomRepl: 'Replacement: clearance bottom',
-        tolDiff: 'Width or height spread',
-        tolDiag: 'Diagonal difference',
       },
       note: 'New projects start with these values.',
     },

@@ -699,6 +699,8 @@ export default {
     },
     shared: 'Proyecto compartido',
     sharedAndActivated: 'Compartido y marcado como activo',
+    conflictsDetail:
+      'Dos dispositivos tienen medidas distintas. Elige las correctas en el proyecto antes de compartirlo.',
   },
   report: {
     title: 'Hoja de medición',
@@ -934,12 +936,6 @@ export default {
     sizeRules: {
       new: 'Holguras: obra nueva',
       replacement: 'Holguras: reforma',
-      thresholds: 'Avisar por encima de',
-      gapSide: 'Por lado',
-      gapTop: 'Arriba',
-      gapBottom: 'Abajo',
-      tolDiff: 'Diferencia de anchos o altos',
-      tolDiag: 'Diferencia de diagonales',
       names: {
         gapSideNew: 'Obra nueva: holgura por lado',
         gapTopNew: 'Obra nueva: holgura superior',
@@ -947,8 +943,6 @@ export default {
         gapSideRepl: 'Reforma: holgura por lado',
         gapTopRepl: 'Reforma: holgura superior',
         gapBottomRepl: 'Reforma: holgura inferior',
-        tolDiff: 'Diferencia de anchos o altos',
-        tolDiag: 'Diferencia de diagonales',
       },
       note: 'Los proyectos nuevos empiezan con estos valores.',
     },

@@ -718,6 +718,8 @@ export default {
     },
     shared: 'Projet partagé',
     sharedAndActivated: 'Partagé et marqué comme actif',
+    conflictsDetail:
+      'Deux appareils donnent des cotes différentes. Choisissez les bonnes dans le projet avant de le partager.',
   },
   report: {
     title: 'Fiche de métré',
@@ -963,12 +965,6 @@ export default {
     sizeRules: {
       new: 'Jeux de pose\u00a0: construction neuve',
       replacement: 'Jeux de pose\u00a0: rénovation',
-      thresholds: 'Alerter au-delà de',
-      gapSide: 'Par côté',
-      gapTop: 'Haut',
-      gapBottom: 'Bas',
-      tolDiff: 'Écart en largeur ou hauteur',
-      tolDiag: 'Écart des diagonales',
       names: {
         gapSideNew: 'Construction neuve\u00a0: jeu de chaque côté',
         gapTopNew: 'Construction neuve\u00a0: jeu en haut',
@@ -976,8 +972,6 @@ export default {
         gapSideRepl: 'Rénovation\u00a0: jeu de chaque côté',
         gapTopRepl: 'Rénovation\u00a0: jeu en haut',
         gapBottomRepl: 'Rénovation\u00a0: jeu en bas',
-        tolDiff: 'Écart en largeur ou hauteur',
-        tolDiag: 'Écart des diagonales',
       },
       note: 'Les nouveaux projets reprennent ces valeurs.',
     },

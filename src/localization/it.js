@@ -711,6 +711,8 @@ export default {
     },
     shared: 'Progetto condiviso',
     sharedAndActivated: 'Condiviso e segnato come attivo',
+    conflictsDetail:
+      'Due dispositivi hanno misure diverse. Scegli quelle giuste nel progetto prima di condividerlo.',
   },
   report: {
     title: 'Scheda di rilievo',
@@ -947,12 +949,6 @@ export default {
     sizeRules: {
       new: 'Giunti di posa: nuova costruzione',
       replacement: 'Giunti di posa: sostituzione',
-      thresholds: 'Avvisa oltre',
-      gapSide: 'Per lato',
-      gapTop: 'Sopra',
-      gapBottom: 'Sotto',
-      tolDiff: 'Scarto in larghezza o altezza',
-      tolDiag: 'Differenza diagonali',
       names: {
         gapSideNew: 'Nuova costruzione: giunto per lato',
         gapTopNew: 'Nuova costruzione: giunto superiore',
@@ -960,8 +956,6 @@ export default {
         gapSideRepl: 'Sostituzione: giunto per lato',
         gapTopRepl: 'Sostituzione: giunto superiore',
         gapBottomRepl: 'Sostituzione: giunto inferiore',
-        tolDiff: 'Scarto in larghezza o altezza',
-        tolDiag: 'Differenza diagonali',
       },
       note: 'I nuovi progetti partono da questi valori.',
     },

@@ -721,6 +721,8 @@ export default {
     },
     shared: 'Udostępniono projekt',
     sharedAndActivated: 'Udostępniono i oznaczono jako aktywny',
+    conflictsDetail:
+      'Dwa urządzenia podają różne wymiary. Przed udostępnieniem wybierz właściwe w projekcie.',
   },
   report: {
     title: 'Protokół pomiaru',
@@ -971,12 +973,6 @@ export default {
     sizeRules: {
       new: 'Luzy: nowy budynek',
       replacement: 'Luzy: wymiana okien',
-      thresholds: 'Ostrzegaj powyżej',
-      gapSide: 'Bok',
-      gapTop: 'Góra',
-      gapBottom: 'Dół',
-      tolDiff: 'Różnica szer. lub wys.',
-      tolDiag: 'Różnica przekątnych',
       names: {
         gapSideNew: 'Nowy budynek: luz na stronę',
         gapTopNew: 'Nowy budynek: luz u góry',
@@ -984,8 +980,6 @@ export default {
         gapSideRepl: 'Wymiana okien: luz na stronę',
         gapTopRepl: 'Wymiana okien: luz u góry',
         gapBottomRepl: 'Wymiana okien: luz u dołu',
-        tolDiff: 'Różnica szerokości lub wysokości',
-        tolDiag: 'Różnica przekątnych',
       },
       note: 'Nowe projekty zaczynają od tych wartości.',
     },

@@ -4,6 +4,7 @@ import {countOpenings} from 'exports/countOpenings';
 import {usePreference} from 'hooks/usePreference';
 import {useStoreQuery} from 'hooks/useStoreQuery';
 import {getProjectOverview} from 'store/projects/contents';
+import {ConflictsNotice} from './ConflictsNotice';
 import {ExportFooter} from './ExportFooter';
 import {FormatList} from './FormatList';
 import {OpeningsNotice} from './OpeningsNotice';
@@ -71,6 +72,7 @@ export function ExportSheet({projectId, isVisible, onClose}) {
         />
       }>
       {overview && <OpeningsNotice openings={overview.openings} />}
+      <ConflictsNotice projectId={projectId} />
       <UnavailableFilesNotice projectId={projectId} />
       <FormatList
         value={format}

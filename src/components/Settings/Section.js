@@ -2,10 +2,10 @@ import {View} from 'react-native';
 import {SectionHeader} from 'common/SectionHeader/SectionHeader';
 import {styles} from './styles';
 
-export function Section({title, detail, children}) {
+export function Section({title, children}) {
   return (
     <View style={styles.section}>
-      <SectionHeader title={title} detail={detail} />
+      <SectionHeader title={title} />
       {children}
     </View>
   );

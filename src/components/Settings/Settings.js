@@ -15,7 +15,7 @@ import {useSizeSettings} from './useSizeSettings';
 export function Settings({navigation}) {
   const {t} = useTranslation();
   const sizeSettings = useSizeSettings();
-  const {controller, values, changeValues} = sizeSettings;
+  const {controller, values, getLabel, changeValues} = sizeSettings;
   useApplyOnLeave(sizeSettings);
 
   // A covered field must not take the readings meant for the laser test.
@@ -32,6 +32,7 @@ export function Settings({navigation}) {
         <SizeSettingsSection
           controller={controller}
           values={values}
+          getLabel={getLabel}
           onChange={changeValues}
         />
         <SharingSection />

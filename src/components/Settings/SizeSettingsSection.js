@@ -1,17 +1,20 @@
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import {Button} from 'common/Button/Button';
 import {useConfirm} from 'common/Confirm/useConfirm';
-import {ReadingField} from 'common/ReadingInput/ReadingField';
+import {
+  CLEARANCE_RULES,
+  THRESHOLD_RULES,
+} from 'common/SizeRulesFields/ruleGroups';
+import {SizeRulesFields} from 'common/SizeRulesFields/SizeRulesFields';
 import {Caption} from 'common/Text/Text';
 import {DEFAULT_SIZE_SETTINGS} from 'domain/sizeRules';
-import {Section} from './Section';
-import {hasSameSizeSettings, SIZE_SETTING_GROUPS} from './sizeSettingGroups';
+import {hasSameSizeSettings} from './sizeSettingFields';
 import {styles} from './styles';
 
-export function SizeSettingsSection({controller, values, onChange}) {
+export function SizeSettingsSection({controller, values, getLabel, onChange}) {
   const {t} = useTranslation();
   const confirm = useConfirm();
+  const fieldProps = {controller, values, getLabel};
 
   async function restoreDefaults() {
     controller.hideKeypad();
@@ -28,26 +31,23 @@ export function SizeSettingsSection({controller, values, onChange}) {
 
   return (
     <>
-      {Object.entries(SIZE_SETTING_GROUPS).map(([groupName, rulesByField]) => (
-        <Section
-          key={groupName}
-          title={t(`settings.sizeRules.${groupName}`)}
-          detail="mm">
-          <View style={styles.fieldRow}>
-            {Object.entries(rulesByField).map(([field, rule]) => (
-              <ReadingField
-                key={field}
-                controller={controller}
-                field={field}
-                label={t(`settings.sizeRules.${rule}`)}
-                accessibleName={t(`settings.sizeRules.names.${field}`)}
-                valueMm={values[field]}
-                style={groupName === 'thresholds' && styles.wideField}
-              />
-            ))}
-          </View>
-        </Section>
-      ))}
+      <SizeRulesFields
+        {...fieldProps}
+        title={t('settings.sizeRules.new')}
+        rules={CLEARANCE_RULES}
+        fieldSuffix="New"
+      />
+      <SizeRulesFields
+        {...fieldProps}
+        title={t('settings.sizeRules.replacement')}
+        rules={CLEARANCE_RULES}
+        fieldSuffix="Repl"
+      />
+      <SizeRulesFields
+        {...fieldProps}
+        title={t('sizeRules.thresholds')}
+        rules={THRESHOLD_RULES}
+      />
       <Caption>{t('settings.sizeRules.note')}</Caption>
       <Button
         isCompact

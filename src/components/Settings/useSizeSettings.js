@@ -1,11 +1,12 @@
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useReadingController} from 'common/ReadingInput/useReadingController';
+import {THRESHOLD_RULES} from 'common/SizeRulesFields/ruleGroups';
 import {showErrorToast} from 'common/Toast/showToast';
 import {useSettings} from 'hooks/useSettings';
 import {useStore} from 'hooks/useStore';
 import {updateSettings} from 'store/settings/commands';
-import {hasSameSizeSettings, SIZE_SETTING_FIELDS} from './sizeSettingGroups';
+import {hasSameSizeSettings, SIZE_SETTING_FIELDS} from './sizeSettingFields';
 
 /**
  * The clearances and thresholds. Each change is stored at once. This visit's
@@ -38,17 +39,24 @@ export function useSizeSettings() {
     return saveEdits();
   }
 
+  // A clearance's name includes its context, because each one appears twice.
+  const getLabel = field =>
+    THRESHOLD_RULES.includes(field)
+      ? t(`sizeRules.${field}`)
+      : t(`settings.sizeRules.names.${field}`);
+
   const controller = useReadingController({
     fields: SIZE_SETTING_FIELDS,
     getKind: () => 'sizeRule',
     getValue: field => getValues()[field],
-    getLabel: field => t(`settings.sizeRules.names.${field}`),
+    getLabel,
     onCommit: (field, valueMm) => changeValues({[field]: valueMm}),
   });
 
   return {
     controller,
     values: {...settings, ...edits},
+    getLabel,
     changeValues,
     saveEdits,
     hasChanged: () => !hasSameSizeSettings(getValues(), initialSettings),

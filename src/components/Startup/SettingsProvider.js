@@ -1,4 +1,4 @@
-import {useEffect, useMemo} from 'react';
+import {useEffect} from 'react';
 import {AppState} from 'react-native';
 import {showErrorToast} from 'common/Toast/showToast';
 import {useServices} from 'hooks/useServices';
@@ -10,10 +10,7 @@ import {getSettings} from 'store/settings/queries';
 
 export function SettingsProvider({initialSettings, children}) {
   const {locale} = useServices();
-  const {data = initialSettings} = useStoreQuery(getSettings);
-  // Every write reruns the query. Consumers re-render only when a value differs.
-  const settingsJson = JSON.stringify(data);
-  const settings = useMemo(() => JSON.parse(settingsJson), [settingsJson]);
+  const {data: settings = initialSettings} = useStoreQuery(getSettings);
 
   useEffect(() => {
     function applyLanguage() {

@@ -3,6 +3,8 @@ import {useState} from 'react';
 import {ExportSheet} from 'components/ExportSheet/ExportSheet';
 import {getProjectOverview} from 'store/projects/contents';
 import {getProject} from 'store/projects/queries';
+import {runSync} from 'sync/runSync';
+import {createRemoteDevice} from '../../../dev/fakes/sync/createRemoteDevice';
 import {
   MEASURED_OPENING,
   SET_OPENING,
@@ -231,4 +233,18 @@ test('a share that cannot be recorded can be retried', async () => {
 
   await screen.findByText('Project shared');
   expect((await readProject()).sharedAt).toBe(TEST_START_TIME);
+});
+
+test('an unresolved sync conflict is shown before sharing', async () => {
+  const {services, store, projectId} = await setUpProject({
+    openings: [MEASURED_OPENING],
+  });
+  await createRemoteDevice(services).injectReadingConflict();
+  await runSync(store, services.syncStore);
+
+  await renderSheet({services, projectId});
+
+  expect(
+    await screen.findByText('1 opening has sizes to compare'),
+  ).toBeTruthy();
 });
