@@ -7,12 +7,12 @@ export function LoadingState() {
   const {t} = useTranslation();
   const {colors} = useTheme();
   return (
-    <View style={styles.loading}>
-      <ActivityIndicator
-        aria-label={t('common.loading')}
-        size="large"
-        color={colors.accent}
-      />
+    <View
+      accessible
+      role="progressbar"
+      aria-label={t('common.loading')}
+      style={styles.loading}>
+      <ActivityIndicator aria-hidden size="large" color={colors.accent} />
     </View>
   );
 }

@@ -13,7 +13,11 @@ export function SidePanel({children, footer}) {
   };
   return (
     <View style={[styles.panel, padding]}>
-      <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}>
+        {children}
+      </ScrollView>
       {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
     </View>
   );

@@ -15,6 +15,13 @@ const TONE_ICONS = {
 export function ToastMessage({message, tone, actionLabel, onAction, onHide}) {
   const styles = useStyles();
   useAnnouncement(message);
+
+  // Always a promise, so that the button ignores the second press of a double tap.
+  async function runAction() {
+    onHide();
+    await onAction();
+  }
+
   return (
     <View role={tone === 'error' ? 'alert' : 'status'} style={styles.toast}>
       <Icon {...TONE_ICONS[tone]} />
@@ -27,10 +34,7 @@ export function ToastMessage({message, tone, actionLabel, onAction, onHide}) {
           variant="text"
           color="accentOnInverse"
           label={actionLabel}
-          onPress={() => {
-            onHide();
-            return onAction();
-          }}
+          onPress={runAction}
           style={styles.action}
         />
       )}
