@@ -5,6 +5,7 @@ import {
   createUnscheduleStatement,
   listScheduledFiles,
   removeScheduledFiles,
+  removeUncommittedFiles,
 } from './files/pendingRemovals';
 import {runMigrations} from './migrations/runMigrations';
 import {createChangeStatements} from './records/createChangeStatements';
@@ -68,9 +69,9 @@ export async function openStore(services) {
     /** Runs `read` with no write in between its queries. */
     readConsistently: read => runExclusively(read),
 
-    /** Removes scheduled files whose rows were never committed. */
+    /** Removes those of `paths` whose rows were never committed. Never rejects. */
     discardFiles: paths =>
-      runExclusively(() => removeScheduledFiles(services, paths)),
+      runExclusively(() => removeUncommittedFiles(services, paths)),
 
     /**
      * Calls `subscriber(changes, {hasStatements})` after each write, and returns

@@ -1,5 +1,5 @@
 import {getParentDirectory, resolvePath} from 'store/files/paths';
-import {removeIfPresent} from 'store/files/removeIfPresent';
+import {removeTemporaryPath} from 'store/files/removeTemporaryPath';
 import {
   createFinishDownloadStatement,
   isDownloadPending,
@@ -18,7 +18,11 @@ function finishDownload(store, path, temporaryPath) {
       await fileSystem.makeDirectory(getParentDirectory(destination));
       await fileSystem.moveFile(temporaryPath, destination);
     }
-    return {statements: [createFinishDownloadStatement(path)]};
+    return {
+      statements: [createFinishDownloadStatement(path)],
+      // A recovery that failed may have scheduled the path for removal.
+      addedFiles: [path],
+    };
   });
 }
 
@@ -35,7 +39,7 @@ async function downloadFile(store, syncStore, file) {
     }
     return hasArrived;
   } finally {
-    await removeIfPresent(fileSystem, temporaryPath);
+    await removeTemporaryPath(fileSystem, temporaryPath);
   }
 }
 

@@ -1,4 +1,5 @@
 import {resolvePath} from 'store/files/paths';
+import {createScheduleStatement} from 'store/files/pendingRemovals';
 import {removeIfPresent} from 'store/files/removeIfPresent';
 import {listAncestors} from 'store/records/listAncestors';
 import {getFilePaths} from 'store/records/loadRecords';
@@ -23,12 +24,16 @@ async function filterComplete(fileSystem, records) {
   return completeRecords;
 }
 
-async function copyFiles(fileSystem, original, copy) {
+async function copyFiles(store, original, copy) {
+  const {fileSystem} = store;
   const temporaryPath = `${fileSystem.cacheDirectory}/sync-recovery`;
   const sourcePaths = getFilePaths(original);
   for (const [index, path] of getFilePaths(copy).entries()) {
     const destination = resolvePath(fileSystem, path);
     if (!(await fileSystem.hasPath(destination))) {
+      // Scheduled for removal first, so that a crash leaves no orphaned file.
+      const {sql, params} = createScheduleStatement([path]);
+      await store.query(sql, params);
       // Moved into position, so that a file at `destination` is always whole.
       await removeIfPresent(fileSystem, temporaryPath);
       await fileSystem.copyFile(
@@ -70,10 +75,12 @@ export async function recoverRecords(store, records) {
   }
   const missingCopies = await listMissingCopies(store, originals);
   for (const {original, copy} of missingCopies) {
-    await copyFiles(store.fileSystem, original, copy);
+    await copyFiles(store, original, copy);
   }
-  return mergeRecords(
-    store,
-    missingCopies.map(({copy}) => copy),
-  );
+  const copies = missingCopies.map(({copy}) => copy);
+  return {
+    ...(await mergeRecords(store, copies)),
+    // Also the files of a copy that loses: the stored record has the same paths.
+    addedFiles: copies.flatMap(getFilePaths),
+  };
 }

@@ -1,4 +1,4 @@
-import {removeIfPresent} from 'store/files/removeIfPresent';
+import {removeTemporaryPath} from 'store/files/removeTemporaryPath';
 import {throwIfAborted} from './cancellation';
 import {createJob} from './createJob';
 import {createJobDirectoryName, getExportDirectory} from './exportDirectory';
@@ -26,7 +26,7 @@ export async function runExportJob(
   } catch (error) {
     // Classified first, because the removal frees space.
     const appError = await classifyError(fileSystem, error);
-    await removeIfPresent(fileSystem, directory);
+    await removeTemporaryPath(fileSystem, directory);
     throw appError;
   }
 }

@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
 import pTimeout from 'p-timeout';
 import {AppError} from 'domain/AppError';
-import {removeIfPresent} from 'store/files/removeIfPresent';
+import {removeTemporaryPath} from 'store/files/removeTemporaryPath';
 import {raceWithAbort, throwIfAborted} from '../job/cancellation';
 
 const ANDROID_TIMEOUT_CODE = 'PDF_CONVERSION_TIMEOUT';
@@ -41,7 +41,7 @@ async function renderToPath({pdfRenderer, fileSystem}, html, path) {
     await assertCompletePdf(fileSystem, temporaryPath);
     await fileSystem.moveFile(temporaryPath, path);
   } finally {
-    await removeIfPresent(fileSystem, temporaryPath);
+    await removeTemporaryPath(fileSystem, temporaryPath);
   }
 }
 

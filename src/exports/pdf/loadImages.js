@@ -1,4 +1,4 @@
-import {removeIfPresent} from 'store/files/removeIfPresent';
+import {removeTemporaryPath} from 'store/files/removeTemporaryPath';
 import {getExtension} from '../fileNames';
 import {classifyError} from '../job/freeSpace';
 import {isAvailable} from '../snapshot/locateFile';
@@ -31,7 +31,7 @@ async function resizeToDataUri({imageResizer, fileSystem}, path, step) {
   try {
     return await readDataUri(fileSystem, image.path, 'image/jpeg');
   } finally {
-    await removeIfPresent(fileSystem, image.path);
+    await removeTemporaryPath(fileSystem, image.path);
   }
 }
 

@@ -39,3 +39,17 @@ export async function listScheduledFiles(database) {
   const rows = await database.query('SELECT path FROM pendingFileRemovals');
   return rows.map(row => row.path);
 }
+
+/**
+ * Removes those of `paths` that are still scheduled. A write can reject after
+ * its commit, as when a subscriber throws, and its files must then stay.
+ */
+export async function removeUncommittedFiles(services, paths) {
+  const scheduledPaths = new Set(
+    await listScheduledFiles(services.database).catch(() => []),
+  );
+  await removeScheduledFiles(
+    services,
+    paths.filter(path => scheduledPaths.has(path)),
+  );
+}

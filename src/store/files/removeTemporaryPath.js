@@ -1,6 +1,6 @@
 import {removeIfPresent} from './removeIfPresent';
 
-/** Never rejects: `removeOldTemporaryFiles` retries at a later start-up. */
+/** Never rejects: the clean-up of a later start-up retries. */
 export function removeTemporaryPath(fileSystem, path) {
   return removeIfPresent(fileSystem, path).catch(() => {});
 }
