@@ -13,7 +13,11 @@ import {
 // The rules for whole records that come from outside the app: sync and import.
 
 const id = z.uuid();
-const timestamp = z.int().nonnegative();
+// A wrong clock is accepted. This bound only keeps dates and sums in range.
+export const timestamp = z
+  .int()
+  .min(0)
+  .max(Date.UTC(9999, 0, 1));
 
 function createFilePath(directory) {
   return z.string().regex(new RegExp(`^${directory}/[\\w-]{1,64}\\.\\w{1,8}$`));
@@ -26,6 +30,7 @@ export const RECORD_SCHEMAS = {
     isRecovered: z.boolean(),
     createdAt: timestamp,
     detailsEditedAt: timestamp,
+    sizeRulesEditedAt: timestamp.nullable().default(null),
     sharedAt: timestamp.nullable(),
     sharedRevision: z.string().max(LIMITS.shortTextLength).nullable(),
   }),

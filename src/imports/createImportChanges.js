@@ -30,9 +30,15 @@ function createOpeningChanges(opening, sortIndex, projectId) {
  * no version, so the store stamps them as local edits and sync uploads them.
  */
 export function createImportChanges({project, openings}) {
-  return [
+  const data = {
+    ...project,
     // A content revision has no meaning outside the database that computed it.
-    createSave('project', {...project, sharedRevision: null}, project.id),
+    sharedRevision: null,
+    // The file lacks this time. With its upper bound, a later change wins in sync.
+    sizeRulesEditedAt: project.detailsEditedAt,
+  };
+  return [
+    createSave('project', data, project.id),
     ...openings.flatMap((opening, sortIndex) =>
       createOpeningChanges(opening, sortIndex, project.id),
     ),

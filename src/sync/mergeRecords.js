@@ -13,6 +13,7 @@ import {
 } from 'store/sync/pendingDownloads';
 import {createConflicts} from './createConflicts';
 import {mergeChangeSets} from './mergeChangeSets';
+import {mergeProjectFields} from './mergeProjectFields';
 import {hasSeen, isNewerThan} from './versionOrder';
 
 /** Throws if `record` names other parents than the stored versions do. */
@@ -96,5 +97,9 @@ export async function mergeRecords(store, records) {
     }
   }
   const conflicts = await createConflicts(store, pairs);
-  return mergeChangeSets([...replacements, {changes: conflicts}]);
+  return mergeChangeSets([
+    ...replacements,
+    {changes: mergeProjectFields(pairs)},
+    {changes: conflicts},
+  ]);
 }

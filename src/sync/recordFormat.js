@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {READING_FIELDS} from 'domain/readingFields';
-import {RECORD_SCHEMAS} from 'domain/recordSchemas';
+import {RECORD_SCHEMAS, timestamp} from 'domain/recordSchemas';
 import {openingSchema, windowSetSchema} from 'domain/schemas';
 import {createSave} from 'store/records/changes';
 import {listAncestors} from 'store/records/listAncestors';
@@ -8,9 +8,6 @@ import {getRecordKey} from 'store/records/versions';
 
 /** Raise this for any change that an older app would misread or drop. */
 export const RECORD_FORMAT = 1;
-
-// A wrong clock is accepted. This bound only keeps dates and sums in range.
-const MAX_TIMESTAMP = Date.UTC(9999, 0, 1);
 
 const readingsSchema = openingSchema.pick(
   Object.fromEntries(READING_FIELDS.map(field => [field, true])),
@@ -28,7 +25,6 @@ const DATA_SCHEMAS = {
     .refine(data => (data.readings === null) !== (data.windowSet === null)),
 };
 
-const timestamp = z.int().min(0).max(MAX_TIMESTAMP);
 const generation = z.int32().nonnegative();
 const deviceId = z.string().regex(/^[\w-]{1,64}$/);
 

@@ -1,3 +1,4 @@
+import {LIMITS} from 'domain/limits';
 import {pickReadings} from 'domain/readingFields';
 import {SIZE_RULE_FIELDS} from 'domain/sizeRules';
 import {FORMAT_NAME, FORMAT_VERSION} from './formatVersion';
@@ -83,6 +84,14 @@ function convertOpening(opening, index) {
   };
 }
 
+// Only a merge in sync causes this. An import refuses such counts without the flag.
+function exceedsLimits(openings) {
+  return (
+    openings.length > LIMITS.openingsPerProject ||
+    openings.some(({photos}) => photos.length > LIMITS.photosPerOpening)
+  );
+}
+
 /** Returns the content of the JSON and XML files, as docs/schemas/ defines it. */
 export function createDataDocument({exportedAt, company, project, openings}) {
   return {
@@ -90,6 +99,7 @@ export function createDataDocument({exportedAt, company, project, openings}) {
     formatVersion: FORMAT_VERSION,
     exportedAt: toIsoTime(exportedAt),
     lengthUnit: 'mm',
+    exceedsLimits: exceedsLimits(openings),
     company: {
       ...pickFields(company, ['companyName', 'surveyorName', 'contactDetails']),
       logoEntryName: company.logo?.entryName ?? null,

@@ -1,7 +1,12 @@
 import {AppError} from 'domain/AppError';
 import {LIMITS} from 'domain/limits';
 import {listRecordIds} from '../recordIds';
-import {openingFileSchema, projectFileSchema} from './schemas';
+import {
+  openingCountSchema,
+  openingFileSchema,
+  photoCountSchema,
+  projectFileSchema,
+} from './schemas';
 
 const MAX_VALUE_LENGTH = 40;
 
@@ -49,11 +54,21 @@ function assertUniqueIds(contents) {
 
 /** Resolves to the validated `{project, openings}`, or rejects for the first fault. */
 export async function parseProjectJson(job, json) {
-  const {project, openings} = parseOrThrow(projectFileSchema, json, null);
+  const {project, openings, exceedsLimits} = parseOrThrow(
+    projectFileSchema,
+    json,
+    null,
+  );
+  if (!exceedsLimits) {
+    parseOrThrow(openingCountSchema, json, null);
+  }
   const contents = {project, openings: []};
   for (const [index, opening] of openings.entries()) {
     const label = getOpeningLabel(opening, index);
     contents.openings.push(parseOrThrow(openingFileSchema, opening, label));
+    if (!exceedsLimits) {
+      parseOrThrow(photoCountSchema, opening, label);
+    }
     await job.yieldIfDue();
   }
   assertUniqueIds(contents);

@@ -24,15 +24,16 @@ const entryName = z.string().min(1).nullable();
 export const projectFileSchema = z.object({
   formatVersion: z.int().min(1).max(FORMAT_VERSION),
   lengthUnit: z.literal('mm'),
-  project: project.omit({sharedRevision: true}).extend({
-    createdAt: time,
-    detailsEditedAt: time,
-    sharedAt: time.nullable().default(null),
-  }),
+  exceedsLimits: z.boolean().default(false),
+  project: project
+    .omit({sharedRevision: true, sizeRulesEditedAt: true})
+    .extend({
+      createdAt: time,
+      detailsEditedAt: time,
+      sharedAt: time.nullable().default(null),
+    }),
   // Parsed one at a time, so that a large project does not block the UI.
-  openings: z
-    .array(z.unknown())
-    .max(LIMITS.openingsPerProject, 'tooManyOpenings'),
+  openings: z.array(z.unknown()),
 });
 
 export const openingFileSchema = opening
@@ -41,16 +42,27 @@ export const openingFileSchema = opening
     // Strict, because a misspelt key would otherwise lose a reading silently.
     readings: opening.pick(READING_MASK).strict(),
     windowSet: windowSet.omit({openingId: true}).nullable().default(null),
-    photos: z
-      .array(
-        photo
-          .omit({openingId: true, filePath: true, thumbnailPath: true})
-          .extend({entryName, createdAt: time}),
-      )
-      .max(LIMITS.photosPerOpening, 'tooManyPhotos'),
+    photos: z.array(
+      photo
+        .omit({openingId: true, filePath: true, thumbnailPath: true})
+        .extend({entryName, createdAt: time}),
+    ),
     attachments: z.array(
       attachment
         .omit({openingId: true, filePath: true})
         .extend({entryName, createdAt: time}),
     ),
   });
+
+// Sync keeps everything when it merges, so it can take a project past these two
+// limits. Its export then has `exceedsLimits`, and must still be imported.
+
+export const openingCountSchema = z.object({
+  openings: z
+    .array(z.unknown())
+    .max(LIMITS.openingsPerProject, 'tooManyOpenings'),
+});
+
+export const photoCountSchema = z.object({
+  photos: z.array(z.unknown()).max(LIMITS.photosPerOpening, 'tooManyPhotos'),
+});

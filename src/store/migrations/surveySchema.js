@@ -18,6 +18,7 @@ export const SURVEY_SCHEMA = [
     isRecovered INTEGER NOT NULL,
     createdAt INTEGER NOT NULL,
     detailsEditedAt INTEGER NOT NULL,
+    sizeRulesEditedAt INTEGER,
     updatedAt INTEGER NOT NULL,
     sharedAt INTEGER,
     sharedRevision TEXT

@@ -15,7 +15,13 @@ function editDetails(store, project, values) {
     store.clock.getTime(),
     project.detailsEditedAt + 1,
   );
-  return saveProject({...project, ...values, detailsEditedAt});
+  const edited = {...project, ...values, detailsEditedAt};
+  const hasSameRules =
+    edited.context === project.context && hasSameSizeRules(edited, project);
+  // Sync merges the size rules by their own time, so a rename never reverts them.
+  return saveProject(
+    hasSameRules ? edited : {...edited, sizeRulesEditedAt: detailsEditedAt},
+  );
 }
 
 /** Resolves to the new id. Size rules that `values` lacks come from Settings. */

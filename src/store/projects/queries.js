@@ -55,5 +55,6 @@ export async function getContentRevision(store, project) {
      WHERE projectId = ? AND type != 'project' AND NOT isDeleted`,
     [project.id],
   );
-  return `${project.detailsEditedAt}/${revision}`;
+  const {detailsEditedAt, sizeRulesEditedAt} = project;
+  return `${detailsEditedAt}/${sizeRulesEditedAt ?? 0}/${revision}`;
 }

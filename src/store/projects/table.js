@@ -14,6 +14,7 @@ export const projectTable = defineTable({
     ...SIZE_RULE_FIELDS,
     'createdAt',
     'detailsEditedAt',
+    'sizeRulesEditedAt',
     'updatedAt',
     'sharedAt',
     'sharedRevision',

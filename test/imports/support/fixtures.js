@@ -104,7 +104,11 @@ export async function readStoredProject({store}, projectId) {
     ).toString('base64'),
   });
   return {
-    project: omitKeys(project, ['updatedAt', 'sharedRevision']),
+    project: omitKeys(project, [
+      'updatedAt',
+      'sharedRevision',
+      'sizeRulesEditedAt',
+    ]),
     openings: openings.map(opening => ({
       // The array order stands for sortIndex.
       ...omitKeys(opening, ['updatedAt', 'sortIndex']),

@@ -127,6 +127,9 @@ export const STEPS = {
   renameProject: defineEdit(1, 'project', ({store, record, choice}) =>
     updateProject(store, record.id, {name: `Flat ${choice}`}),
   ),
+  changeClearance: defineEdit(2, 'project', ({store, record, choice}) =>
+    updateProject(store, record.id, {gapSide: choice % 200}),
+  ),
   addOpening: defineEdit(4, 'project', ({device, record, ledger}) =>
     addOpening(device, record.id, {wTop: ledger.createValue()}),
   ),
