@@ -6,19 +6,22 @@ import {fileURLToPath} from 'node:url';
 const ROOT_DIRECTORY = fileURLToPath(new URL('..', import.meta.url));
 const OUTPUT_PATH = 'src/assets/licences.json';
 const LICENCE_FILE_PATTERN = /^licen[cs]e/i;
+// JSZip offers MIT or GPL. The app uses it under MIT.
+const GPL_ALTERNATIVE_PATTERN = /^GPL version 3$[^]*/m;
 
 function readText(...segments) {
   return readFileSync(path.join(ROOT_DIRECTORY, ...segments), 'utf8');
 }
 
 // Drops rulers and joins hard-wrapped lines, so that the text reflows on a phone.
-function readLicenceText(...segments) {
+// Hermes stores equal strings once, so shared paragraphs add nothing to the app.
+function readParagraphs(...segments) {
   return readText(...segments)
+    .replace(GPL_ALTERNATIVE_PATTERN, '')
     .replace(/^[-=]{3,}\s*$/gm, '')
     .trim()
     .split(/\n\s*\n/)
-    .map(paragraph => paragraph.trim().replace(/\s+/g, ' '))
-    .join('\n\n');
+    .map(paragraph => paragraph.trim().replace(/\s+/g, ' '));
 }
 
 function readPackageLicence(name) {
@@ -30,7 +33,7 @@ function readPackageLicence(name) {
   return {
     name,
     licence: license,
-    text: fileName ? readLicenceText(directory, fileName) : null,
+    paragraphs: fileName ? readParagraphs(directory, fileName) : null,
   };
 }
 
@@ -39,12 +42,12 @@ const licences = [
   {
     name: 'Poppins',
     licence: 'OFL-1.1',
-    text: readLicenceText('src/assets/fonts/OFL.txt'),
+    paragraphs: readParagraphs('src/assets/fonts/OFL.txt'),
   },
   {
     name: 'Lucide',
     licence: 'ISC',
-    text: readLicenceText('src/assets/icons/LICENSE'),
+    paragraphs: readParagraphs('src/assets/icons/LICENSE'),
   },
   ...Object.keys(dependencies).map(readPackageLicence),
 ];

@@ -36,7 +36,7 @@ export function Licences() {
         subtitle={openEntry?.licence}
         onClose={() => setOpenEntry(null)}>
         <Caption selectable color="text">
-          {openEntry?.text ?? t('licences.noText')}
+          {openEntry?.paragraphs?.join('\n\n') ?? t('licences.noText')}
         </Caption>
       </BottomSheet>
     </Screen>

@@ -1,75 +1,51 @@
-import './installWebGlobals';
-// The entry point for React Native: it inflates in JavaScript, not WebAssembly.
-import {
-  Reader,
-  WARNING_DUPLICATE_FILENAME,
-  WARNING_PREPENDED_DATA,
-  ZipReader,
-  configure,
-} from '@zip.js/zip.js/index-native.cjs';
-import {WritableStream} from 'web-streams-polyfill';
 import {AppError} from 'domain/AppError';
 import {IMPORT_LIMITS} from '../importLimits';
-import {normalizeEntryName} from './entryNames';
+import {isEscapingPath, normalizeEntryName} from './entryNames';
+import {parseZipHeader} from './parseZipHeader';
 import {readBytes} from './readBytes';
-import {convertZipError} from './zipErrors';
+import {readZipEntry} from './readZipEntry';
+import {createZipDamagedError, locateCentralDirectory} from './zipDirectory';
 
-// A ZIP that is cut off after its nested XLSX looks like that XLSX with data prepended.
-const DAMAGE_WARNINGS = [WARNING_PREPENDED_DATA, WARNING_DUPLICATE_FILENAME];
+// Holds the longest possible header: 46 bytes and three fields of 64 KB.
+const BUFFER_BYTES = 256 * 1024;
 
-configure({
-  useWebWorkers: false,
-  useCompressionStream: false,
-  // Small enough that the work on one chunk does not delay a tap on Cancel.
-  chunkSize: 64 * 1024,
-});
-
-class FileRangeReader extends Reader {
-  constructor(fileSystem, file) {
-    super();
-    this.fileSystem = fileSystem;
-    this.file = file;
-    this.size = file.byteCount;
-  }
-
-  readUint8Array(position, length) {
-    return readBytes(this.fileSystem, this.file, position, length);
+/** Awaits `handleHeader(header)` for each header of the central directory. */
+async function readHeaders(fileSystem, file, handleHeader) {
+  const {start, end} = await locateCentralDirectory(fileSystem, file);
+  let buffer = new Uint8Array(0);
+  let position = start;
+  while (position < end) {
+    let header = parseZipHeader(buffer);
+    if (!header) {
+      const length = Math.min(BUFFER_BYTES, end - position);
+      buffer = await readBytes(fileSystem, file, position, length);
+      header = parseZipHeader(buffer);
+    }
+    if (!header) {
+      throw createZipDamagedError(`The header at ${position} is incomplete`);
+    }
+    await handleHeader({...header, name: normalizeEntryName(header.name)});
+    buffer = buffer.subarray(header.headerByteCount);
+    position += header.headerByteCount;
   }
 }
 
-function createEntry(zipEntry) {
-  const name = zipEntry.filename;
-  return {
-    name,
-    byteCount: zipEntry.uncompressedSize,
-    async readChunks(handleChunk) {
-      try {
-        await zipEntry.getData(new WritableStream({write: handleChunk}), {
-          checkCrc32: true,
-        });
-      } catch (error) {
-        throw convertZipError(error, name);
-      }
-    },
-  };
-}
-
-async function readCentralDirectory(job, zipReader) {
-  const entries = [];
-  for await (const zipEntry of zipReader.getEntriesGenerator()) {
-    if (zipEntry.index >= IMPORT_LIMITS.entryCount) {
-      throw new AppError(
-        'importTooManyFiles',
-        `The ZIP has more than ${IMPORT_LIMITS.entryCount} entries`,
-        {limit: IMPORT_LIMITS.entryCount},
-      );
-    }
-    if (!zipEntry.directory) {
-      entries.push(createEntry(zipEntry));
-    }
-    await job.yieldIfDue();
+function assertCanAddEntry(name, headersByName) {
+  if (headersByName.size >= IMPORT_LIMITS.entryCount) {
+    throw new AppError(
+      'importTooManyFiles',
+      `The ZIP has more than ${IMPORT_LIMITS.entryCount} entries`,
+      {limit: IMPORT_LIMITS.entryCount},
+    );
   }
-  return entries;
+  if (isEscapingPath(name)) {
+    throw new AppError('importUnsafePath', `Entry ${name} leaves the ZIP`, {
+      fileName: name,
+    });
+  }
+  if (headersByName.has(name)) {
+    throw createZipDamagedError(`The ZIP has two entries named ${name}`);
+  }
 }
 
 /**
@@ -78,18 +54,19 @@ async function readCentralDirectory(job, zipReader) {
  * rejects if the content differs from the declared size or CRC.
  */
 export async function listZipEntries(job, file) {
-  const zipReader = new ZipReader(
-    new FileRangeReader(job.services.fileSystem, file),
-    {normalizeFilename: normalizeEntryName},
-  );
-  const entries = await readCentralDirectory(job, zipReader).catch(error => {
-    throw convertZipError(error);
+  const {fileSystem} = job.services;
+  const headersByName = new Map();
+  await readHeaders(fileSystem, file, async header => {
+    assertCanAddEntry(header.name, headersByName);
+    headersByName.set(header.name, header);
+    await job.yieldIfDue();
   });
-  const warning = zipReader.warnings.find(({reason}) =>
-    DAMAGE_WARNINGS.includes(reason),
-  );
-  if (warning) {
-    throw new AppError('importZipDamaged', `zip.js warned: ${warning.reason}`);
-  }
-  return entries;
+  return [...headersByName.values()]
+    .filter(header => !header.name.endsWith('/'))
+    .map(header => ({
+      name: header.name,
+      byteCount: header.byteCount,
+      readChunks: handleChunk =>
+        readZipEntry(fileSystem, file, header, handleChunk),
+    }));
 }
