@@ -4,8 +4,9 @@ import {classifyError} from '../job/freeSpace';
 import {isAvailable} from '../snapshot/locateFile';
 
 // iOS does not print file:// images, so each is a data URI. Lengths below are
-// those of the URIs.
-export const MAX_TOTAL_URI_LENGTH = 15 * 1000 * 1000;
+// in characters. Android's WebView loads no HTML above 15 MiB.
+export const MAX_HTML_LENGTH = 15 * 1000 * 1000;
+const TYPICAL_MARKUP_LENGTH_PER_OPENING = 5000;
 const GUARANTEED_PHOTO_COUNT = 200;
 // `typicalLength` selects the first step to try; a detailed photo moves down.
 const RESIZE_STEPS = [
@@ -37,7 +38,9 @@ async function resizeToDataUri({imageResizer, fileSystem}, path, step) {
 
 /** Resolves to the best URI within `maxLength`, or else to the smallest. */
 async function fitPhoto(services, path, maxLength) {
-  const steps = RESIZE_STEPS.filter(step => step.typicalLength <= maxLength);
+  const steps = RESIZE_STEPS.filter(
+    step => step.typicalLength <= maxLength || step === RESIZE_STEPS.at(-1),
+  );
   let uri;
   for (const step of steps) {
     uri = await resizeToDataUri(services, path, step);
@@ -80,7 +83,10 @@ export async function loadImages({company, openings}, job) {
   const logoUri =
     company.logo && (await loadLogo(services.fileSystem, company.logo));
   const candidates = listPhotosByPriority(openings);
-  let freeLength = MAX_TOTAL_URI_LENGTH - (logoUri?.length ?? 0);
+  let freeLength =
+    MAX_HTML_LENGTH -
+    openings.length * TYPICAL_MARKUP_LENGTH_PER_OPENING -
+    (logoUri?.length ?? 0);
   const maxPhotoLength =
     freeLength / Math.min(candidates.length, GUARANTEED_PHOTO_COUNT);
   const photoUris = new Map();
@@ -108,4 +114,19 @@ export async function loadImages({company, openings}, job) {
   const omittedCount =
     candidates.length - photoUris.size - unreadableFiles.length;
   return {logoUri, photoUris, unreadableFiles, omittedCount};
+}
+
+/** Returns `images` without its last photos, which total at least `length`. */
+export function omitPhotos(images, length) {
+  const entries = [...images.photoUris];
+  let omittedLength = 0;
+  while (omittedLength < length && entries.length > 0) {
+    const [, uri] = entries.pop();
+    omittedLength += uri.length;
+  }
+  return {
+    ...images,
+    photoUris: new Map(entries),
+    omittedCount: images.omittedCount + images.photoUris.size - entries.length,
+  };
 }

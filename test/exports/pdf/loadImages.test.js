@@ -7,9 +7,10 @@ const listPhotoUris = html =>
   html.match(/data:image\/jpeg;base64,[^"]+/g) ?? [];
 
 /** The resizer's output grows with the pixel count, as that of a detailed photo does. */
-async function exportDetailedPhotos(photoCounts) {
+async function exportDetailedPhotos(photoCounts, openingValues) {
   const {services, exportHtml} = await setUpProject({
     openings: photoCounts.map(count => ({
+      ...openingValues,
       photos: Array(count).fill(createPhoto()),
     })),
   });
@@ -49,6 +50,18 @@ test('the report counts the photos that do not fit', async () => {
   expect(photoUris.join('').length).toBeLessThanOrEqual(MAX_TOTAL_LENGTH);
   expect(readHtmlText(html)).toContain(
     `${300 - photoUris.length} photos did not fit in this report and are only in the ZIP`,
+  );
+});
+
+test('the markup counts towards the 15 MB that Android can load', async () => {
+  const html = await exportDetailedPhotos(Array(100).fill(3), {
+    notes: 'n'.repeat(5000),
+    windowSet: {elements: Array(4).fill({width: 400, height: 1400})},
+  });
+
+  expect(html.length).toBeLessThanOrEqual(MAX_TOTAL_LENGTH);
+  expect(readHtmlText(html)).toContain(
+    `${300 - listPhotoUris(html).length} photos did not fit`,
   );
 });
 
