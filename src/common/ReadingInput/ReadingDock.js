@@ -2,6 +2,7 @@ import {useIsFocused} from '@react-navigation/native';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useBackButton} from 'hooks/useBackButton';
+import {spacing} from 'theme/metrics';
 import {Keypad} from './Keypad';
 import {ReadingStatus} from './ReadingStatus';
 import {useStyles} from './styles';
@@ -32,7 +33,8 @@ export function ReadingDock({controller, children}) {
       )}
       {children}
       {isKeypadVisible && (
-        <View style={[styles.dock, {paddingBottom: bottom}]}>
+        <View
+          style={[styles.dock, {paddingBottom: Math.max(bottom, spacing.xs)}]}>
           <ReadingStatus controller={controller} />
           <Keypad controller={controller} hasDecimalKey={hasDecimalKey} />
         </View>

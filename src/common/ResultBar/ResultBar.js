@@ -7,6 +7,7 @@ import {spacing} from 'theme/metrics';
 import {useStyles} from './styles';
 
 const COMPACT_WINDOW_HEIGHT = 700;
+const NARROW_WINDOW_WIDTH = 360;
 
 /**
  * The navy bar with a screen's live size. `children` are drawn beneath it, and
@@ -25,7 +26,9 @@ export function ResultBar({
 }) {
   const styles = useStyles();
   const {bottom} = useSafeAreaInsets();
-  const isShort = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  const {width, height} = useWindowDimensions();
+  const isShort = height < COMPACT_WINDOW_HEIGHT;
+  const isNarrow = width < NARROW_WINDOW_WIDTH;
   const isCompact = isAboveKeypad && isShort;
   const paddingBottom = isAboveKeypad ? 0 : Math.max(bottom, spacing.sm);
   const Row = onPress ? Touchable : View;
@@ -40,17 +43,19 @@ export function ResultBar({
               {title}
             </Footnote>
           )}
+          {/* It wraps if it must: a truncated size would be misread. */}
           <SizeText
             color="textOnInverse"
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.3}>
+            maxFontSizeMultiplier={isNarrow ? 1 : 1.3}>
             {sizeText}
             {Boolean(units) && (
               <Caption color="textMutedOnInverse"> {units}</Caption>
             )}
           </SizeText>
           {!isCompact && (
-            <Footnote color={detailColor} numberOfLines={isAboveKeypad ? 1 : 2}>
+            <Footnote
+              color={detailColor}
+              numberOfLines={isAboveKeypad || isShort ? 1 : 2}>
               {detail}
             </Footnote>
           )}

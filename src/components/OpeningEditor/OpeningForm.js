@@ -1,10 +1,12 @@
-import {useEffect, useEffectEvent, useRef} from 'react';
+import {useDeferredValue, useEffect, useEffectEvent, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Header} from 'common/Header/Header';
 import {QueryState} from 'common/QueryState/QueryState';
 import {ReadingDock} from 'common/ReadingInput/ReadingDock';
 import {ReadingScrollView} from 'common/ReadingInput/ReadingScrollView';
+import {ReadOnlyNotice} from 'common/ReadOnlyNotice/ReadOnlyNotice';
+import {SaveFailureBar} from 'common/SaveFailureBar/SaveFailureBar';
 import {Screen} from 'common/Screen/Screen';
 import {READING_FIELDS} from 'domain/readingFields';
 import {isReadOnly as isProjectReadOnly} from 'domain/statusTransitions';
@@ -16,10 +18,8 @@ import {MeasuringSection} from './MeasuringSection';
 import {MediaSection} from './MediaSection';
 import {OpeningResultProvider} from './OpeningResultProvider';
 import {OrderSection} from './OrderSection';
-import {ReadOnlyNotice} from './ReadOnlyNotice';
 import {ResultPanel} from './ResultPanel';
 import {ResultSummary} from './ResultSummary';
-import {SaveFailureBar} from './SaveFailureBar';
 import {useStyles} from './styles';
 import {useOpeningForm} from './useOpeningForm';
 import {useOpeningNavigation} from './useOpeningNavigation';
@@ -49,6 +49,9 @@ export function OpeningForm({project, draft, onLoadOpening}) {
     onLoadOpening,
   });
 
+  // The sections under the grid render after the first frame, unless the editor
+  // opens on one of them.
+  const areSectionsReady = useDeferredValue(true, Boolean(draft.focusField));
   const scrollViewRef = useRef(null);
   const detailsRef = useRef(null);
   const mediaRef = useRef(null);
@@ -99,7 +102,11 @@ export function OpeningForm({project, draft, onLoadOpening}) {
             onTitlePress={showDetails}
           />
           {saveError && (
-            <SaveFailureBar error={saveError} onRetry={actions.save} />
+            <SaveFailureBar
+              title={t('opening.saveFailed')}
+              error={saveError}
+              onRetry={actions.save}
+            />
           )}
           <ReadingScrollView
             ref={scrollViewRef}
@@ -115,27 +122,31 @@ export function OpeningForm({project, draft, onLoadOpening}) {
               isLaserMode={isLaserMode}
               onLaserModeChange={setIsLaserMode}
             />
-            <DetailsSection
-              ref={detailsRef}
-              control={control}
-              actions={actions}
-              siblings={draft.siblings}
-              isReadOnly={isReadOnly}
-            />
-            <MediaSection
-              ref={mediaRef}
-              openingId={openingId}
-              units={project.units}
-              controller={controller}
-              actions={actions}
-              isReadOnly={isReadOnly}
-            />
-            <OrderSection
-              control={control}
-              actions={actions}
-              exits={exits}
-              isReadOnly={isReadOnly}
-            />
+            {areSectionsReady && (
+              <>
+                <DetailsSection
+                  ref={detailsRef}
+                  control={control}
+                  actions={actions}
+                  siblings={draft.siblings}
+                  isReadOnly={isReadOnly}
+                />
+                <MediaSection
+                  ref={mediaRef}
+                  openingId={openingId}
+                  units={project.units}
+                  controller={controller}
+                  actions={actions}
+                  isReadOnly={isReadOnly}
+                />
+                <OrderSection
+                  control={control}
+                  actions={actions}
+                  exits={exits}
+                  isReadOnly={isReadOnly}
+                />
+              </>
+            )}
           </ReadingScrollView>
           <ReadingDock controller={controller}>
             {!isTablet && (

@@ -3,11 +3,11 @@ import {View} from 'react-native';
 import {FluidDrawing} from 'common/Drawing/FluidDrawing';
 import {Notice} from 'common/Notice/Notice';
 import {Body, Title} from 'common/Text/Text';
+import {ValueRow} from 'common/ValueRow/ValueRow';
 import {buildFrameDrawing} from 'domain/drawing/buildFrameDrawing';
 import {useLengthFormat} from 'hooks/useLengthFormat';
 import {describeWarning} from 'localization/describeWarning';
 import {describeFrame} from './describeResult';
-import {ResultRow} from './ResultRow';
 import {useStyles} from './styles';
 
 const DRAWING_HEIGHT = 200;
@@ -50,17 +50,17 @@ export function ResultDetails({result: {opening, project, evaluation}}) {
         />
       )}
       {set && (
-        <ResultRow
+        <ValueRow
           label={t('sizes.setSize')}
           value={formatSizeWithUnit(set.size)}
         />
       )}
-      <ResultRow
+      <ValueRow
         label={t('sizes.smallestOpening')}
         value={`${smallestText} ${project.units}`}
       />
       {CLEARANCE_FIELDS.map(field => (
-        <ResultRow
+        <ValueRow
           key={field}
           label={t(`sizes.${field}`)}
           value={lengthFormat.formatLengthWithUnit(project[field])}

@@ -12,17 +12,24 @@ export function describeFrame(t, {frame, hasError}, {formatSize, units}) {
 function describeDetail(t, {evaluation, hints}, lengthFormat) {
   const {warnings, hasError, set} = evaluation;
   if (warnings.length > 0) {
+    // The outlier comes first: it names the reading to repeat.
+    const findings = [
+      ...hints
+        .filter(hint => hint.code === 'outlier')
+        .map(hint => describeHint(t, hint, lengthFormat)),
+      ...warnings.map(warning => describeWarning(t, warning)),
+    ];
     return {
-      detail: warnings
-        .map(warning => describeWarning(t, warning).title)
-        .join(' · '),
+      detail: findings.map(finding => finding.title).join(' · '),
       detailColor: hasError ? 'errorOnInverse' : 'warningOnInverse',
     };
   }
   if (hints.length > 0) {
     return {detail: describeHint(t, hints[0], lengthFormat).title};
   }
-  const size = lengthFormat.formatSize(set ? set.size : evaluation);
+  const size = lengthFormat
+    .formatSize(set ? set.size : evaluation)
+    .replaceAll(' ', '\u00a0');
   return {
     detail: t(set ? 'opening.setSize' : 'opening.smallestOpeningSize', {size}),
   };

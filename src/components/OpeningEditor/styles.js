@@ -6,22 +6,17 @@ export const useStyles = createThemedStyles(({colors, radii, spacing}) => ({
   content: {maxWidth: '100%', paddingTop: 0},
   section: {gap: spacing.md},
   // Side by side on a wide tablet.
-  media: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md},
+  media: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: spacing.md,
+    columnGap: spacing.xl,
+  },
   mediaColumn: {flexGrow: 1, flexShrink: 1, flexBasis: 320, minWidth: 0},
   group: {gap: spacing.xs},
   fieldRow: {flexDirection: 'row', gap: spacing.sm},
   labelField: {flex: 2},
   roomField: {flex: 3},
-  failureBar: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    marginBottom: spacing.xs,
-    paddingVertical: spacing.xs,
-    paddingLeft: spacing.lg,
-    paddingRight: spacing.sm,
-    backgroundColor: colors.errorTint,
-  },
-  retryButton: {maxWidth: '40%'},
 
   measuring: {gap: spacing.sm},
   wideMeasuring: {flexDirection: 'row', gap: spacing.lg},
@@ -54,10 +49,4 @@ export const useStyles = createThemedStyles(({colors, radii, spacing}) => ({
 
   nextOpeningButton: {marginHorizontal: spacing.lg},
   resultDetails: {gap: spacing.sm},
-  resultRow: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: spacing.sm,
-  },
 }));
