@@ -20,6 +20,9 @@ test.each([
   '1f0c.JPEG',
   '1f0c.png',
   '1f0c/document',
+  'report-14829173650.pdf',
+  'sync-download-1f0c',
+  'sync-recovery',
   'app.mullion-Inbox/plan.pdf',
 ])('removes an old %s', async path => {
   expect(await isKeptAtStartUp(path, HOUR_MS)).toBe(false);
@@ -31,6 +34,13 @@ test('keeps a file that may still be in use', async () => {
 
 test.each(['image_cache/1f0c.jpg', 'Cache.db'])(
   "keeps another library's %s",
+  async path => {
+    expect(await isKeptAtStartUp(path, HOUR_MS)).toBe(true);
+  },
+);
+
+test.each(['installation-id', 'sync-deliveries'])(
+  "keeps sync's %s",
   async path => {
     expect(await isKeptAtStartUp(path, HOUR_MS)).toBe(true);
   },
