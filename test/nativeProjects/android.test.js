@@ -25,6 +25,10 @@ test('keeps the activity when a Bluetooth meter sleeps and reconnects', () => {
   );
 });
 
+test('minifies the release bundle', () => {
+  expect(buildScript).toContain('extraPackagerArgs = ["--minify", "true"]');
+});
+
 test('starts the component that index.js registers', () => {
   expect(mainActivity).toContain(
     `getMainComponentName(): String = "${appName}"`,

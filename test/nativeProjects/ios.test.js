@@ -70,6 +70,12 @@ test('keeps the debug information in a source map, not in the bytecode', () => {
   expect(readText('ios/.xcode.env')).toMatch(/^export SOURCEMAP_FILE=/m);
 });
 
+test('minifies the release bundle', () => {
+  expect(readText('ios/.xcode.env')).toContain(
+    'export EXTRA_PACKAGER_ARGS="--minify true"',
+  );
+});
+
 test('has an icon without an alpha channel', () => {
   const COLOR_TYPE_OFFSET = 25;
   const RGB_COLOR_TYPE = 2;
