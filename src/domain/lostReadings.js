@@ -1,10 +1,11 @@
-import {getEnteredFields} from './readingFields';
+import {READING_FIELDS} from './readingFields';
 
-/** Returns the fields in which `readings` holds a value that `opening` does not. */
+/**
+ * Returns the fields in which `readings` differs from `opening`. An empty field
+ * counts too: a wrong reading that was cleared must not return unseen.
+ */
 export function listLostFields(readings, opening) {
-  return getEnteredFields(readings).filter(
-    field => readings[field] !== opening[field],
-  );
+  return READING_FIELDS.filter(field => readings[field] !== opening[field]);
 }
 
 const formatSizes = windowSet =>

@@ -6,7 +6,7 @@ import {createSave} from 'store/records/changes';
 import {getRecordKey, getVersions} from 'store/records/versions';
 import {hasSeen, markPending} from './versionOrder';
 
-/** Returns the measurements of `loser` if `winner` lacks any of them, or null. */
+/** Returns the measurements of `loser` if they differ from those of `winner`, or null. */
 function getLostValues(winner, {type, data}) {
   if (
     type === 'opening' &&

@@ -25,8 +25,8 @@ async function editConcurrently({devices, openingId}, valuesByDevice) {
 
 async function listOfferedWidths({store}, openingId) {
   const conflicts = await listOpeningConflicts(store, openingId);
-  return conflicts.map(
-    ({readings, windowSet}) => readings?.wTop ?? windowSet.elements[0].width,
+  return conflicts.map(({readings, windowSet}) =>
+    readings ? readings.wTop : windowSet.elements[0].width,
   );
 }
 
@@ -72,9 +72,18 @@ describe('readings', () => {
     expect(await listOfferedWidths(first, openingId)).toHaveLength(1);
   });
 
-  test('nothing is offered if the winner holds every reading of the loser', async () => {
+  test('a reading that the loser cleared is offered as empty', async () => {
     const survey = await createSyncedSurvey();
-    await editConcurrently(survey, [{room: 'Hall'}, {hLeft: 1500}]);
+    await editConcurrently(survey, [{wTop: null}, {room: 'Hall'}]);
+    await syncDevices(survey.devices);
+    expect(await listOfferedWidths(survey.first, survey.openingId)).toEqual([
+      null,
+    ]);
+  });
+
+  test('nothing is offered if both versions have the same readings', async () => {
+    const survey = await createSyncedSurvey();
+    await editConcurrently(survey, [{room: 'Hall'}, {floor: '2'}]);
     await syncDevices(survey.devices);
     expect(await listOfferedWidths(survey.first, survey.openingId)).toEqual([]);
   });
