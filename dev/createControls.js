@@ -1,9 +1,11 @@
+import {i18n} from 'localization/i18n';
 import {openStore} from 'store/openStore';
 import {updateSettings} from 'store/settings/commands';
 import {pressBackButton} from './device/backButton';
 import {fireReading} from './device/fireReading';
 import {setSafeAreaInsets} from './device/setSafeAreaInsets';
 import {setTextScale} from './device/textScale';
+import {createRemoteDevice} from './fakes/sync/createRemoteDevice';
 import {addFileContents} from './samples/addFileContents';
 import {createSampleProjects} from './samples/createSampleProjects';
 import {generateProjects} from './samples/generateProjects';
@@ -36,11 +38,13 @@ export function createControls({services, storage, mountApp, unmountApp}) {
 
   return {
     services,
+    remoteDevice: createRemoteDevice(services),
     seed,
     fireReading,
     pressBackButton,
     setSafeAreaInsets,
     setTextScale,
+    translate: ({key, params}) => i18n.t(key, params),
     setDiskFull: services.disk.setFull,
     setCameraStatus: services.permissions.setCameraStatus,
 
@@ -49,6 +53,8 @@ export function createControls({services, storage, mountApp, unmountApp}) {
 
     generateProjects: options =>
       seed({projects: generateProjects({photo: GENERATED_PHOTO, ...options})}),
+
+    restartApp: () => writeWhileStopped(() => {}),
 
     async reset() {
       unmountApp();

@@ -65,8 +65,10 @@ function createAppDriver(page) {
     },
 
     seed: data => callAndRestart('seed', data),
+    restartApp: () => callAndRestart('restartApp'),
     loadSampleProjects: () => callAndRestart('loadSampleProjects'),
     generateProjects: options => callAndRestart('generateProjects', options),
+    translate: (key, params) => callControl('translate', {key, params}),
     setDiskFull: isFull => callControl('setDiskFull', isFull),
     setCameraStatus: status => callControl('setCameraStatus', status),
     setTextScale: scale => callControl('setTextScale', scale),

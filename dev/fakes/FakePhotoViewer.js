@@ -30,7 +30,11 @@ export function FakePhotoViewer({
   }
 
   return (
-    <Modal visible transparent onRequestClose={onClose}>
+    <Modal
+      aria-label="Photo viewer"
+      visible
+      transparent
+      onRequestClose={onClose}>
       <View testID="photo-viewer" style={styles.container}>
         <Image
           testID="photo-viewer-image"

@@ -1,5 +1,4 @@
-import {useMemo, useState} from 'react';
-import {createRemoteDevice} from '../fakes/sync/createRemoteDevice';
+import {useState} from 'react';
 import {drawPhoto} from '../samples/drawPhoto';
 import {ActionButton} from './ActionButton';
 import {Section} from './Section';
@@ -16,10 +15,7 @@ const AVAILABILITY_OPTIONS = [
 export function SyncControls({syncStore, controls}) {
   const [, setConditions] = useState(null);
   const [deliverFiles, setDeliverFiles] = useState(null);
-  const remoteDevice = useMemo(
-    () => createRemoteDevice(controls.services),
-    [controls],
-  );
+  const {remoteDevice} = controls;
   const conditions = syncStore.getConditions();
 
   function changeConditions(values) {

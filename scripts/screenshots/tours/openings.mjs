@@ -1,0 +1,121 @@
+import {
+  breakService,
+  callDriver,
+  chooseFile,
+  fireReadings,
+  goBack,
+  restoreService,
+  runInApp,
+  scrollTo,
+  tap,
+  tapRow,
+  tapText,
+} from '../steps.mjs';
+
+const TEXT_FILE = {
+  name: 'notes.txt',
+  mimeType: 'text/plain',
+  buffer: Buffer.from('Neither a PDF nor an image'),
+};
+const PDF_FILE = {
+  name: 'Quote.pdf',
+  mimeType: 'application/pdf',
+  buffer: Buffer.from('%PDF-1.4'),
+};
+
+const openSampleFlat = [callDriver('loadSampleProjects'), tapRow('Flat 4B')];
+
+const removeStoredFiles = runInApp(async ({services: {fileSystem}}) => {
+  const {documentsDirectory} = fileSystem;
+  for (const {path} of await fileSystem.listDirectory(documentsDirectory)) {
+    await fileSystem.removePath(path);
+  }
+});
+
+export const openingEditor = {
+  'New opening': [...openSampleFlat, tap('projectDetail.addOpening')],
+  'Reading not understood': [fireReadings('1.200m', 'abc')],
+  'Reading out of range': [fireReadings('25')],
+  'Outlier hint': [fireReadings('1020', '1202', '1500', '1500', '1497')],
+  'Last reading': [fireReadings('1920', '1922', '300', '900')],
+  'Result sheet': [tap('sizes.recommendedFrame')],
+  'Write failed': [
+    tap('common.close'),
+    callDriver('setDiskFull', true),
+    tap('fields.wMid'),
+    fireReadings('1198'),
+  ],
+  'Room suggestions': [
+    callDriver('setDiskFull', false),
+    tap('common.retry'),
+    tap('opening.room'),
+  ],
+  'End of the form': [scrollTo('attachments.title')],
+  'Copied readings': [tap('opening.duplicate')],
+  'Pending centimetres': [
+    callDriver('restartApp'),
+    tapRow('School annex'),
+    tap('projectDetail.addOpening'),
+    ...['1', '2', '0'].map(tapText),
+  ],
+  'Read-only opening': [
+    callDriver('restartApp'),
+    tapRow('Bakery shopfront'),
+    tapRow('W1'),
+  ],
+};
+
+export const setEditor = {
+  'New set': [...openSampleFlat, tap('projectDetail.addSet')],
+  'Size missing': [tap('common.save')],
+  'Opening choice': [tap('setEditor.newOpeningDetail')],
+  'Set too large': [
+    tapText('W3'),
+    tap('setEditor.fieldNames.width'),
+    fireReadings('800', '1400'),
+  ],
+  'Set not saved': [callDriver('setDiskFull', true), tap('common.save')],
+  'Set in its opening': [
+    callDriver('restartApp'),
+    tapRow('Flat 4B'),
+    tapRow('B1'),
+    scrollTo('opening.type'),
+  ],
+  'Set details': [tapRow('Balcony unit'), scrollTo('setEditor.name')],
+  'Delete set': [tap('setEditor.deleteSet')],
+};
+
+export const photos = {
+  'Camera denied': [
+    ...openSampleFlat,
+    tapRow('W1'),
+    callDriver('setCameraStatus', 'denied'),
+    tap('photos.takeName'),
+  ],
+  'Wrong file type': [chooseFile('attachments.add', TEXT_FILE)],
+  'Attachment menu': [tap('attachments.actions', {name: 'Floor plan.pdf'})],
+  Caption: [goBack(), tap('photos.name', {number: 1}), tap('photos.caption')],
+  'Delete photo': [tap('common.cancel'), tap('photos.delete')],
+  'Selected line': [
+    tap('common.cancel'),
+    tap('dimensionLines.title'),
+    tap('dimensionLines.name', {number: 1}),
+  ],
+  'Line label': [tap('dimensionLines.changeLabel', {label: ''})],
+  'Copying a file': [
+    callDriver('restartApp'),
+    tapRow('Flat 4B'),
+    tapRow('W1'),
+    breakService('documentPicker', 'copyToCache', 'stall'),
+    chooseFile('attachments.add', PDF_FILE),
+  ],
+  'Missing files': [
+    restoreService(),
+    removeStoredFiles,
+    goBack(),
+    tapRow('W1'),
+    scrollTo('photos.title'),
+  ],
+  'Missing photo': [tap('photos.name', {number: 1})],
+  'Export with missing files': [goBack(2), tap('projectDetail.export')],
+};

@@ -1,0 +1,144 @@
+import {
+  breakService,
+  callDriver,
+  fill,
+  fireReadings,
+  goBack,
+  restoreService,
+  runInApp,
+  scrollTo,
+  tap,
+  tapFirst,
+  tapRow,
+  tapText,
+  waitForText,
+} from '../steps.mjs';
+
+const setSyncConditions = conditions =>
+  runInApp(
+    ({services}, values) => services.syncStore.setConditions(values),
+    conditions,
+  );
+
+const runOnRemoteDevice = methodName =>
+  runInApp(({remoteDevice}, name) => remoteDevice[name](), methodName);
+
+const breakRendering = runInApp(({services}) => {
+  services.keepAwake.setKeepAwake = () => {
+    throw new Error('Deliberate failure for the recovery screen');
+  };
+});
+
+const CONFLICTED_PROJECT = {
+  name: 'Flat 4B',
+  openings: [
+    {
+      wTop: 1744,
+      wMid: 1742,
+      hLeft: 2160,
+      hCentre: 2158,
+      windowSet: {
+        elements: [
+          {width: 800, height: 1400, bottomOffset: 700},
+          {kind: 'door', width: 900, height: 2100},
+        ],
+      },
+    },
+  ],
+};
+
+export const settings = {
+  Language: [
+    callDriver('loadSampleProjects'),
+    tap('settings.title'),
+    tapFirst('settings.language'),
+  ],
+  Privacy: [goBack(), tap('settings.privacy.title')],
+  'Clearance on the keypad': [
+    goBack(),
+    tap('settings.sizeRules.names.gapSideRepl'),
+    ...['2', '0'].map(tapText),
+  ],
+  'Apply to projects?': [tap('common.back')],
+  'Restore defaults?': [
+    tap('settings.applyToProjects.cancel'),
+    tap('settings.title'),
+    tap('settings.restoreDefaults.action'),
+  ],
+  'Laser test': [
+    tap('common.cancel'),
+    tap('settings.laserHelp'),
+    tap('laserHelp.test.label'),
+    fireReadings('1.234 m'),
+  ],
+  'Laser test, wrong layout': [fireReadings('&;é"\'')],
+  'Company details, filled': [
+    goBack(),
+    tap('settings.companyProfile'),
+    fill('companyProfile.companyName', 'Severn Glazing Ltd'),
+    fill('companyProfile.surveyorName', 'Alex Morgan'),
+  ],
+};
+
+export const startup = {
+  'Load failed': [
+    callDriver('loadSampleProjects'),
+    breakService('database', 'query', 'reject'),
+    tapRow('Flat 4B'),
+  ],
+  Loading: [
+    restoreService(),
+    goBack(),
+    breakService('database', 'query', 'stall'),
+    tapRow('Orchard House'),
+  ],
+  Recovery: [
+    callDriver('restartApp'),
+    breakRendering,
+    tapRow('Flat 4B'),
+    tapRow('W1'),
+  ],
+  'Start-up failed': [
+    breakService('database', 'open', 'reject'),
+    callDriver('restartApp'),
+  ],
+};
+
+export const sync = {
+  'Up to date': [
+    callDriver('seed', {
+      projects: [CONFLICTED_PROJECT],
+      settings: {icloud: true},
+    }),
+    tap('settings.title'),
+    scrollTo('settings.sections.data'),
+    waitForText('sync.states.upToDate', {date: ''}),
+  ],
+  Offline: [setSyncConditions({unavailableReason: 'offline'})],
+  'Skipped items': [
+    setSyncConditions({unavailableReason: null}),
+    runOnRemoteDevice('injectUnreadableRecords'),
+    waitForText('sync.skipped.title', {count: 2}),
+  ],
+  'Conflict in a project': [
+    goBack(),
+    tapRow('Flat 4B'),
+    runOnRemoteDevice('injectReadingConflict'),
+    runOnRemoteDevice('injectSetConflict'),
+    waitForText('sync.conflicts.cause'),
+  ],
+  'Conflict in an export': [tap('projectDetail.export')],
+  'Conflict in an opening': [goBack(), tapRow('W1')],
+  'Compare readings': [tap('sync.conflicts.readingsNotice')],
+  'Compare sets': [
+    tap('sync.conflicts.keepReadings'),
+    tap('sync.conflicts.setNotice'),
+  ],
+  'Storage full': [goBack(3), setSyncConditions({isStorageFull: true})],
+  'Account changed': [
+    tap('settings.title'),
+    scrollTo('settings.sections.data'),
+    runInApp(({services}) => services.syncStore.switchAccount()),
+    waitForText('sync.states.accountChanged'),
+  ],
+};
