@@ -263,7 +263,6 @@ export default {
     addSet: 'Neue Kombination',
     export: 'Export',
     close: 'Projekt abschließen',
-    reopen: 'Wieder öffnen',
     details: 'Projektdaten',
     notes: 'Notizen',
     lastShared: 'Zuletzt geteilt: {{date}}',
@@ -282,10 +281,6 @@ export default {
       moreLabels_one: '{{labels}} und {{count}} weitere',
       moreLabels_other: '{{labels}} und {{count}} weitere',
       none: 'Keine Warnungen. Zur letzten Kontrolle.',
-    },
-    closed: {
-      title: 'Dieses Projekt ist abgeschlossen',
-      detail: 'Öffnen Sie es wieder, um es zu ändern.',
     },
     recovered: {
       title: 'Gerettete Kopie',
@@ -374,8 +369,6 @@ export default {
     nextOpening: 'Nächste Öffnung',
     editDetails: 'Springt zu Typ, Position, Raum und Etage',
     notFound: 'Diese Öffnung wurde gelöscht',
-    readOnlyTitle: 'Dieses Projekt ist abgeschlossen',
-    reopen: 'Wieder öffnen',
     saveFailed: 'Änderungen nicht gespeichert',
     groups: {widths: 'Breite', heights: 'Höhe', others: 'Diagonalen und Wand'},
     spread: 'Abw. {{value}} mm',
@@ -438,11 +431,12 @@ export default {
     deleteTitle: '{{label}} löschen?',
     deleteMessage:
       'Maße, Kombination, Fotos und Anhänge werden mit gelöscht. Das lässt sich nicht rückgängig machen.',
+    measure: 'Jetzt messen',
   },
   setEditor: {
     newTitle: 'Neue Kombination',
     defaultName: 'Kombi {{number}}',
-    subtitle: 'Nebeneinander · Öffnung {{label}}',
+    subtitle: 'Öffnung {{label}} · nebeneinander',
     editDetailsHint: 'Springt zu Name und Öffnung',
     name: 'Name',
     layout: 'Anordnung',
@@ -493,6 +487,7 @@ export default {
       incomplete: 'Breite und Höhe jedes Elements eingeben',
       incompleteDetail:
         'Die Kombination wird dann mit dem empfohlenen Rahmenmaß verglichen.',
+      excess: '{{width}} mm zu breit, {{height}} mm zu hoch',
     },
   },
   setSummary: {
@@ -607,8 +602,6 @@ export default {
     drawHint: 'Ordnen Sie ihr dann ein Maß oder einen kurzen Text zu.',
     selectHint:
       'Linie antippen, um sie zu verschieben, zu beschriften oder zu löschen.',
-    readOnlyTitle: 'Dieses Projekt ist abgeschlossen',
-    readOnlyHint: 'Öffnen Sie es wieder, um die Linien zu ändern.',
     noLabel: 'Ohne Text',
     changeLabel: 'Beschriftung ändern: {{label}}',
     labelTitle: 'Linie beschriften',
@@ -1013,7 +1006,7 @@ export default {
     },
     test: {
       label: 'Testmessung',
-      placeholder: 'Antippen und messen',
+      placeholder: 'Tippen, messen',
       hint: 'Es wird nichts gespeichert.',
       waitingForEnter: 'Warten auf Enter vom Messgerät.',
       received: 'Empfangen',
@@ -1193,5 +1186,10 @@ export default {
       'Diese ZIP-Datei enthält mehr als {{limit, number}} Dateien.',
     importDuplicateId:
       'Zwei Einträge in diesem Projekt haben dieselbe ID: {{id}}. Exportieren Sie das Projekt erneut.',
+  },
+  readOnly: {
+    title: 'Dieses Projekt ist abgeschlossen',
+    detail: 'Öffnen Sie es wieder, um es zu ändern.',
+    reopen: 'Wieder öffnen',
   },
 };

@@ -259,7 +259,6 @@ export default {
     addSet: 'Add set',
     export: 'Export',
     close: 'Close project',
-    reopen: 'Reopen',
     details: 'Project details',
     notes: 'Notes',
     lastShared: 'Last shared: {{date}}',
@@ -278,10 +277,6 @@ export default {
       moreLabels_one: '{{labels}} and {{count}} more',
       moreLabels_other: '{{labels}} and {{count}} more',
       none: 'No warnings. Take a last look.',
-    },
-    closed: {
-      title: 'This project is closed',
-      detail: 'Reopen it to make changes.',
     },
     recovered: {
       title: 'Recovered copy',
@@ -366,8 +361,6 @@ export default {
     nextOpening: 'Next opening',
     editDetails: 'Goes to the type, label, room and floor',
     notFound: 'This opening was deleted',
-    readOnlyTitle: 'This project is closed',
-    reopen: 'Reopen',
     saveFailed: 'Changes not saved',
     groups: {widths: 'Width', heights: 'Height', others: 'Diagonals and wall'},
     spread: 'spread {{value}} mm',
@@ -430,6 +423,7 @@ export default {
     deleteTitle: 'Delete {{label}}?',
     deleteMessage:
       'Its readings, set, photos and attachments are deleted too. This cannot be undone.',
+    measure: 'Start measuring',
   },
   setEditor: {
     newTitle: 'New set',
@@ -487,6 +481,7 @@ export default {
         'Measure the opening’s width and height to check that the set fits.',
       incomplete: 'Enter each element’s width and height',
       incompleteDetail: 'The set is then compared with the recommended frame.',
+      excess: '{{width}} mm too wide, {{height}} mm too high',
     },
   },
   setSummary: {
@@ -597,8 +592,6 @@ export default {
     drawTitle: 'Drag to draw a line',
     drawHint: 'Then attach it to a reading or a short text.',
     selectHint: 'Tap a line to move, label or delete it.',
-    readOnlyTitle: 'This project is closed',
-    readOnlyHint: 'Reopen it to change the lines.',
     noLabel: 'No label',
     changeLabel: 'Change label: {{label}}',
     labelTitle: 'Label the line',
@@ -1163,5 +1156,10 @@ export default {
     importTooManyFiles: 'This ZIP holds more than {{limit, number}} files.',
     importDuplicateId:
       'Two items in this project have the same ID, {{id}}. Export the project again.',
+  },
+  readOnly: {
+    title: 'This project is closed',
+    detail: 'Reopen it to make changes.',
+    reopen: 'Reopen',
   },
 };

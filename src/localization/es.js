@@ -262,7 +262,6 @@ export default {
     addSet: 'Añadir conjunto',
     export: 'Exportar',
     close: 'Cerrar proyecto',
-    reopen: 'Reabrir',
     details: 'Datos del proyecto',
     notes: 'Notas',
     lastShared: 'Último envío: {{date}}',
@@ -283,10 +282,6 @@ export default {
       moreLabels_many: '{{labels}} y {{count}} más',
       moreLabels_other: '{{labels}} y {{count}} más',
       none: 'Sin avisos. Echa un último vistazo.',
-    },
-    closed: {
-      title: 'Este proyecto está cerrado',
-      detail: 'Reábrelo para hacer cambios.',
     },
     recovered: {
       title: 'Copia recuperada',
@@ -375,8 +370,6 @@ export default {
     nextOpening: 'Siguiente hueco',
     editDetails: 'Lleva al tipo, la referencia, la estancia y la planta',
     notFound: 'Este hueco se ha eliminado',
-    readOnlyTitle: 'Este proyecto está cerrado',
-    reopen: 'Reabrir',
     saveFailed: 'Cambios sin guardar',
     groups: {widths: 'Ancho', heights: 'Alto', others: 'Diagonales y muro'},
     spread: 'dif. {{value}} mm',
@@ -439,6 +432,7 @@ export default {
     deleteTitle: '¿Eliminar {{label}}?',
     deleteMessage:
       'También se eliminarán sus medidas, conjunto, fotos y adjuntos. No se puede deshacer.',
+    measure: 'Empezar a medir',
   },
   setEditor: {
     newTitle: 'Nuevo conjunto',
@@ -493,6 +487,7 @@ export default {
       incomplete: 'Introduce el ancho y el alto de cada elemento',
       incompleteDetail:
         'Después, el conjunto se compara con el marco recomendado.',
+      excess: 'Sobran {{width}} mm de ancho y {{height}} de alto',
     },
   },
   setSummary: {
@@ -609,8 +604,6 @@ export default {
     drawTitle: 'Arrastra para trazar una línea',
     drawHint: 'Después asígnale una medida o un texto breve.',
     selectHint: 'Toca una línea para moverla, etiquetarla o eliminarla.',
-    readOnlyTitle: 'Este proyecto está cerrado',
-    readOnlyHint: 'Reábrelo para cambiar las líneas.',
     noLabel: 'Sin etiqueta',
     changeLabel: 'Cambiar etiqueta: {{label}}',
     labelTitle: 'Etiquetar la línea',
@@ -1214,5 +1207,10 @@ export default {
     importTooManyFiles: 'Este ZIP contiene más de {{limit, number}} archivos.',
     importDuplicateId:
       'Dos elementos de este proyecto tienen el mismo ID, {{id}}. Vuelve a exportar el proyecto.',
+  },
+  readOnly: {
+    title: 'Este proyecto está cerrado',
+    detail: 'Reábrelo para hacer cambios.',
+    reopen: 'Reabrir',
   },
 };

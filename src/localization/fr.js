@@ -264,7 +264,6 @@ export default {
     addSet: 'Nouvel ensemble',
     export: 'Exporter',
     close: 'Clôturer le projet',
-    reopen: 'Rouvrir',
     details: 'Détails du projet',
     notes: 'Notes',
     lastShared: 'Dernier partage\u00a0: {{date}}',
@@ -285,10 +284,6 @@ export default {
       moreLabels_many: '{{labels}} et {{count}} autres',
       moreLabels_other: '{{labels}} et {{count}} autres',
       none: 'Aucune alerte. Jetez un dernier coup d’œil.',
-    },
-    closed: {
-      title: 'Ce projet est clôturé',
-      detail: 'Rouvrez-le pour le modifier.',
     },
     recovered: {
       title: 'Copie récupérée',
@@ -381,8 +376,6 @@ export default {
     nextOpening: 'Baie suivante',
     editDetails: 'Mène au type, au repère, à la pièce et à l’étage',
     notFound: 'Cette baie a été supprimée',
-    readOnlyTitle: 'Ce projet est clôturé',
-    reopen: 'Rouvrir',
     saveFailed: 'Modifications non enregistrées',
     groups: {
       widths: 'Largeur',
@@ -453,6 +446,7 @@ export default {
     deleteTitle: 'Supprimer {{label}}\u00a0?',
     deleteMessage:
       'Ses cotes, son ensemble, ses photos et ses pièces jointes seront aussi supprimés. Cette action est irréversible.',
+    measure: 'Mesurer',
   },
   setEditor: {
     newTitle: 'Nouvel ensemble',
@@ -512,6 +506,7 @@ export default {
         'Mesurez la largeur et la hauteur de la baie pour vérifier que l’ensemble y tient.',
       incomplete: 'Saisissez la largeur et la hauteur de chaque élément',
       incompleteDetail: 'L’ensemble sera alors comparé au dormant conseillé.',
+      excess: '{{width}} mm trop large, {{height}} mm trop haut',
     },
   },
   setSummary: {
@@ -627,8 +622,6 @@ export default {
     drawHint: 'Associez-lui ensuite une cote ou un texte court.',
     selectHint:
       'Touchez une ligne pour la déplacer, l’annoter ou la supprimer.',
-    readOnlyTitle: 'Ce projet est clôturé',
-    readOnlyHint: 'Rouvrez-le pour modifier les lignes.',
     noLabel: 'Sans libellé',
     changeLabel: 'Modifier le libellé\u00a0: {{label}}',
     labelTitle: 'Annoter la ligne',
@@ -1246,5 +1239,10 @@ export default {
     importTooManyFiles: 'Ce ZIP contient plus de {{limit, number}} fichiers.',
     importDuplicateId:
       'Deux éléments de ce projet ont le même identifiant, {{id}}. Exportez de nouveau le projet.',
+  },
+  readOnly: {
+    title: 'Ce projet est clôturé',
+    detail: 'Rouvrez-le pour le modifier.',
+    reopen: 'Rouvrir',
   },
 };

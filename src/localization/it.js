@@ -263,7 +263,6 @@ export default {
     addSet: 'Nuovo composto',
     export: 'Esporta',
     close: 'Chiudi progetto',
-    reopen: 'Riapri',
     details: 'Dati del progetto',
     notes: 'Note',
     lastShared: 'Ultima condivisione: {{date}}',
@@ -284,10 +283,6 @@ export default {
       moreLabels_many: '{{labels}} e altri {{count}}',
       moreLabels_other: '{{labels}} e altri {{count}}',
       none: 'Nessun avviso. Dai un’ultima occhiata.',
-    },
-    closed: {
-      title: 'Questo progetto è chiuso',
-      detail: 'Riaprilo per modificarlo.',
     },
     recovered: {
       title: 'Copia recuperata',
@@ -377,8 +372,6 @@ export default {
     nextOpening: 'Vano successivo',
     editDetails: 'Porta a tipo, sigla, locale e piano',
     notFound: 'Questo vano è stato eliminato',
-    readOnlyTitle: 'Questo progetto è chiuso',
-    reopen: 'Riapri',
     saveFailed: 'Modifiche non salvate',
     groups: {
       widths: 'Larghezza',
@@ -449,6 +442,7 @@ export default {
     deleteTitle: 'Eliminare {{label}}?',
     deleteMessage:
       'Verranno eliminati anche misure, composto, foto e allegati. L’azione è irreversibile.',
+    measure: 'Inizia a misurare',
   },
   setEditor: {
     newTitle: 'Nuovo composto',
@@ -507,6 +501,7 @@ export default {
       incomplete: 'Inserisci larghezza e altezza di ogni elemento',
       incompleteDetail:
         'Il composto verrà poi confrontato con il telaio consigliato.',
+      excess: '{{width}} mm troppo largo, {{height}} mm troppo alto',
     },
   },
   setSummary: {
@@ -621,8 +616,6 @@ export default {
     drawTitle: 'Trascina per tracciare una linea',
     drawHint: 'Poi associala a una misura o a un breve testo.',
     selectHint: 'Tocca una linea per spostarla, etichettarla o eliminarla.',
-    readOnlyTitle: 'Questo progetto è chiuso',
-    readOnlyHint: 'Riaprilo per modificare le linee.',
     noLabel: 'Senza etichetta',
     changeLabel: 'Cambia etichetta: {{label}}',
     labelTitle: 'Etichetta la linea',
@@ -1227,5 +1220,10 @@ export default {
     importTooManyFiles: 'Questo ZIP contiene più di {{limit, number}} file.',
     importDuplicateId:
       'Due elementi di questo progetto hanno lo stesso ID, {{id}}. Esporta di nuovo il progetto.',
+  },
+  readOnly: {
+    title: 'Questo progetto è chiuso',
+    detail: 'Riaprilo per modificarlo.',
+    reopen: 'Riapri',
   },
 };

@@ -267,7 +267,6 @@ export default {
     addSet: 'Dodaj zestaw',
     export: 'Eksport',
     close: 'Zamknij projekt',
-    reopen: 'Wznów',
     details: 'Dane projektu',
     notes: 'Notatki',
     lastShared: 'Ostatnio udostępniono: {{date}}',
@@ -290,10 +289,6 @@ export default {
       moreLabels_many: '{{labels}} i jeszcze {{count}}',
       moreLabels_other: '{{labels}} i jeszcze {{count}}',
       none: 'Brak ostrzeżeń. Rzuć okiem na koniec.',
-    },
-    closed: {
-      title: 'Ten projekt jest zamknięty',
-      detail: 'Wznów go, aby wprowadzić zmiany.',
     },
     recovered: {
       title: 'Odzyskana kopia',
@@ -384,8 +379,6 @@ export default {
     nextOpening: 'Następny otwór',
     editDetails: 'Przechodzi do typu, symbolu, pomieszczenia i piętra',
     notFound: 'Ten otwór został usunięty',
-    readOnlyTitle: 'Ten projekt jest zamknięty',
-    reopen: 'Wznów',
     saveFailed: 'Nie zapisano zmian',
     groups: {
       widths: 'Szerokość',
@@ -452,6 +445,7 @@ export default {
     deleteTitle: 'Usunąć {{label}}?',
     deleteMessage:
       'Jego pomiary, zestaw, zdjęcia i załączniki też zostaną usunięte. Tego nie można cofnąć.',
+    measure: 'Zacznij pomiar',
   },
   setEditor: {
     newTitle: 'Nowy zestaw',
@@ -510,6 +504,7 @@ export default {
       incomplete: 'Podaj szerokość i wysokość każdego elementu',
       incompleteDetail:
         'Zestaw zostanie wtedy porównany z zalecaną ościeżnicą.',
+      excess: '{{width}} mm za szeroki, {{height}} mm za wysoki',
     },
   },
   setSummary: {
@@ -625,8 +620,6 @@ export default {
     drawTitle: 'Przeciągnij, aby narysować linię',
     drawHint: 'Potem przypisz do niej pomiar lub krótki tekst.',
     selectHint: 'Dotknij linii, aby ją przesunąć, opisać lub usunąć.',
-    readOnlyTitle: 'Ten projekt jest zamknięty',
-    readOnlyHint: 'Wznów go, aby zmienić linie.',
     noLabel: 'Bez opisu',
     changeLabel: 'Zmień opis: {{label}}',
     labelTitle: 'Opisz linię',
@@ -1264,5 +1257,10 @@ export default {
       'Liczba plików w tym archiwum ZIP przekracza {{limit, number}}.',
     importDuplicateId:
       'Dwie pozycje w tym projekcie mają ten sam identyfikator: {{id}}. Wyeksportuj projekt ponownie.',
+  },
+  readOnly: {
+    title: 'Ten projekt jest zamknięty',
+    detail: 'Wznów go, aby wprowadzić zmiany.',
+    reopen: 'Wznów',
   },
 };

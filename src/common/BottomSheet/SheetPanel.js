@@ -5,7 +5,7 @@ import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {IconButton} from 'common/IconButton/IconButton';
-import {Caption, Subtitle} from 'common/Text/Text';
+import {Caption, OverlayTitle} from 'common/Text/Text';
 import {useAnnouncement} from 'hooks/useAnnouncement';
 import {spacing} from 'theme/metrics';
 import {useStyles} from './styles';
@@ -40,7 +40,9 @@ export function SheetPanel({
         <GestureDetector gesture={dragGesture}>
           <View collapsable={false} style={styles.header}>
             <View style={styles.handle} />
-            {Boolean(title) && <Subtitle numberOfLines={2}>{title}</Subtitle>}
+            {Boolean(title) && (
+              <OverlayTitle numberOfLines={2}>{title}</OverlayTitle>
+            )}
             {Boolean(subtitle) && <Caption>{subtitle}</Caption>}
           </View>
         </GestureDetector>

@@ -13,11 +13,13 @@ export function Chip({
   ...touchableProps
 }) {
   const styles = useStyles();
-  const contentColor = isSelected ? 'textOnFill' : color;
+  const selectedColor = touchableProps.isDisabled ? 'text' : 'textOnFill';
+  const contentColor = isSelected ? selectedColor : color;
   return (
     <Touchable
       role={isSelected === undefined ? 'button' : 'radio'}
       aria-checked={isSelected}
+      disabledStyle={isSelected ? styles.readOnlySelected : undefined}
       {...touchableProps}
       style={[styles.chip, isSelected && styles.selected, style]}>
       {icon && <Icon name={icon} size={18} color={contentColor} />}

@@ -20,6 +20,11 @@ export const useStyles = createThemedStyles(
       backgroundColor: colors.accentFill,
       borderColor: colors.accentFill,
     },
+    // Not faded, because it still states the recorded choice.
+    readOnlySelected: {
+      backgroundColor: colors.surfaceMuted,
+      borderColor: colors.borderStrong,
+    },
     label: {flexShrink: 1},
     group: {flexDirection: 'row', gap: spacing.sm},
     wrapping: {flexWrap: 'wrap'},

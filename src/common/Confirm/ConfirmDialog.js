@@ -5,7 +5,7 @@ import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Button} from 'common/Button/Button';
 import {OverlayProgressContext} from 'common/Overlay/contexts';
-import {Body, Subtitle} from 'common/Text/Text';
+import {Body, OverlayTitle} from 'common/Text/Text';
 import {useAnnouncement} from 'hooks/useAnnouncement';
 import {useStyles} from './styles';
 
@@ -36,7 +36,7 @@ export function ConfirmDialog({
           alwaysBounceVertical={false}
           style={styles.body}
           contentContainerStyle={styles.texts}>
-          <Subtitle>{title}</Subtitle>
+          <OverlayTitle>{title}</OverlayTitle>
           {Boolean(message) && <Body color="textMuted">{message}</Body>}
         </ScrollView>
         <View style={styles.actions}>

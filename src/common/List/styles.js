@@ -20,15 +20,18 @@ export const useStyles = createThemedStyles(
       borderTopWidth: 1,
       borderTopColor: colors.border,
     },
-    texts: {flex: 1},
     // The value drops below the title when both do not fit on one line.
-    titleLine: {
+    content: {
+      flex: 1,
       flexDirection: 'row',
       flexWrap: 'wrap',
       alignItems: 'center',
       justifyContent: 'space-between',
       columnGap: spacing.sm,
     },
-    shrinking: {flexShrink: 1},
+    texts: {flexShrink: 1},
+    // A long detail wraps before it pushes the value down.
+    textsWithDetail: {flexGrow: 1, flexBasis: '50%'},
+    value: {flexShrink: 1},
   }),
 );

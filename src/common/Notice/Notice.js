@@ -4,6 +4,7 @@ import {Icon} from 'common/Icon/Icon';
 import {Caption, ControlText} from 'common/Text/Text';
 import {Touchable} from 'common/Touchable/Touchable';
 import {useAnnouncement} from 'hooks/useAnnouncement';
+import {attachUnits} from 'localization/attachUnits';
 import {useTheme} from 'theme/useTheme';
 import {styles} from './styles';
 
@@ -42,14 +43,20 @@ export function Notice({
     <Container
       {...containerProps}
       style={[styles.notice, {backgroundColor: colors[`${tone}Tint`]}, style]}>
-      <Icon name={icon} color={color} />
       <View style={styles.content}>
-        {Boolean(title) && (
-          <ControlText color={color} style={styles.title}>
-            {title}
-          </ControlText>
-        )}
-        {Boolean(detail) && <Caption color={color}>{detail}</Caption>}
+        <View style={styles.message}>
+          <Icon name={icon} color={color} />
+          <View style={styles.texts}>
+            {Boolean(title) && (
+              <ControlText color={color} style={styles.title}>
+                {attachUnits(title)}
+              </ControlText>
+            )}
+            {Boolean(detail) && (
+              <Caption color={color}>{attachUnits(detail)}</Caption>
+            )}
+          </View>
+        </View>
         {Boolean(actionLabel) && (
           <Button
             isCompact
@@ -61,11 +68,7 @@ export function Notice({
           />
         )}
       </View>
-      {onPress && (
-        <View style={styles.chevron}>
-          <Icon name="chevron-right" color={color} />
-        </View>
-      )}
+      {onPress && <Icon name="chevron-right" color={color} />}
     </Container>
   );
 }

@@ -1,5 +1,5 @@
 import {View} from 'react-native';
-import {ControlText} from 'common/Text/Text';
+import {Label} from 'common/Text/Text';
 import {Touchable} from 'common/Touchable/Touchable';
 import {useStyles} from './styles';
 
@@ -23,13 +23,14 @@ export function SegmentedControl({
             aria-checked={isSelected}
             aria-label={option.accessibleName}
             isDisabled={isDisabled || option.isDisabled}
+            disabledStyle={isSelected ? styles.selected : undefined}
             onPress={isSelected ? undefined : () => onChange(option.value)}
             style={[styles.segment, isSelected && styles.selected]}>
-            <ControlText
+            <Label
               color={isSelected ? 'text' : 'textMuted'}
               style={styles.label}>
               {option.label}
-            </ControlText>
+            </Label>
           </Touchable>
         );
       })}

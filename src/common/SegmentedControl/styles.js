@@ -1,7 +1,7 @@
 import {createThemedStyles} from 'theme/createThemedStyles';
 
 export const useStyles = createThemedStyles(
-  ({colors, fonts, radii, sizes, spacing}) => ({
+  ({colors, radii, sizes, spacing}) => ({
     track: {
       flexDirection: 'row',
       flexWrap: 'wrap',
@@ -13,16 +13,16 @@ export const useStyles = createThemedStyles(
     // instead of breaking a word.
     segment: {
       flexGrow: 1,
-      minWidth: '25%',
+      minWidth: '18%',
       minHeight: sizes.touchTarget,
       justifyContent: 'center',
-      paddingHorizontal: spacing.sm,
+      paddingHorizontal: spacing.xs,
       borderRadius: radii.input,
     },
     selected: {
       backgroundColor: colors.surface,
       boxShadow: `0 1px 3px ${colors.shadow}`,
     },
-    label: {textAlign: 'center', fontFamily: fonts.semiBold},
+    label: {textAlign: 'center'},
   }),
 );

@@ -26,6 +26,11 @@ export const Subtitle = createPreset(
   'text',
   LARGE_HEADING,
 );
+// The title of a sheet or a dialog, which must leave room for its content.
+export const OverlayTitle = createPreset(typography.subtitle, 'text', {
+  ...LARGE_HEADING,
+  maxFontSizeMultiplier: 1.15,
+});
 export const SizeText = createPreset(typography.size, 'text', LARGE_TEXT);
 export const ReadingText = createPreset(typography.reading, 'text', LARGE_TEXT);
 export const Heading = createPreset(typography.heading, 'text');

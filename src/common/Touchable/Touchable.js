@@ -7,7 +7,13 @@ import {styles} from './styles';
  * The base of every control. While a promise returned by `onPress` is pending,
  * further presses are ignored; a rejection is shown as an error toast.
  */
-export function Touchable({onPress, isDisabled = false, style, ...props}) {
+export function Touchable({
+  onPress,
+  isDisabled = false,
+  disabledStyle = styles.disabled,
+  style,
+  ...props
+}) {
   const isPendingRef = useRef(false);
 
   function handlePress(event) {
@@ -32,7 +38,7 @@ export function Touchable({onPress, isDisabled = false, style, ...props}) {
       style={({pressed}) => [
         style,
         pressed && styles.pressed,
-        isDisabled && styles.disabled,
+        isDisabled && disabledStyle,
       ]}
     />
   );

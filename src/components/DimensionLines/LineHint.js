@@ -6,10 +6,12 @@ import {useStyles} from './styles';
 
 function getHint({hasLines, isReadOnly}) {
   if (isReadOnly) {
-    return {icon: 'lock', title: 'readOnlyTitle', detail: 'readOnlyHint'};
+    return {icon: 'lock', title: 'readOnly.title', detail: 'readOnly.detail'};
   }
-  const detail = hasLines ? 'selectHint' : 'drawHint';
-  return {icon: 'pencil-ruler', title: 'drawTitle', detail};
+  const detail = hasLines
+    ? 'dimensionLines.selectHint'
+    : 'dimensionLines.drawHint';
+  return {icon: 'pencil-ruler', title: 'dimensionLines.drawTitle', detail};
 }
 
 export function LineHint(props) {
@@ -21,10 +23,8 @@ export function LineHint(props) {
       <View style={styles.hintIcon}>
         <Icon name={icon} size={24} color="textMuted" />
       </View>
-      <ControlText style={styles.hintText}>
-        {t(`dimensionLines.${title}`)}
-      </ControlText>
-      <Caption style={styles.hintText}>{t(`dimensionLines.${detail}`)}</Caption>
+      <ControlText style={styles.hintText}>{t(title)}</ControlText>
+      <Caption style={styles.hintText}>{t(detail)}</Caption>
     </View>
   );
 }

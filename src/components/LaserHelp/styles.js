@@ -49,9 +49,12 @@ export const useStyles = createThemedStyles(({colors, radii, spacing}) => ({
     backgroundColor: colors.accentFill,
     borderColor: colors.accentFill,
   },
-  results: {flexDirection: 'row', gap: spacing.sm},
+  results: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
+  // With large text the two stack, so that neither breaks inside its value.
   result: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: '45%',
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
     backgroundColor: colors.background,

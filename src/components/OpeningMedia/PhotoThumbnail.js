@@ -1,22 +1,13 @@
-import {useTranslation} from 'react-i18next';
 import {Image, StyleSheet, View} from 'react-native';
 import {Drawing} from 'common/Drawing/Drawing';
 import {buildPhotoLines} from 'domain/drawing/buildPhotoLines';
 import {fitSize} from 'domain/fitSize';
-import {useLengthFormat} from 'hooks/useLengthFormat';
-import {describeDimensionLine} from 'localization/describeDimensionLine';
 import {TILE_SIZE} from './styles';
 
 const TILE = {width: TILE_SIZE, height: TILE_SIZE};
 
-export function PhotoThumbnail({photo, uri, units}) {
-  const {t} = useTranslation();
-  const {formatLength} = useLengthFormat(units);
-  const {dimensionLines, readings} = photo;
-  const lines = dimensionLines.map(line => ({
-    ...line,
-    label: describeDimensionLine(t, line, {readings, formatLength}),
-  }));
+/** `lines` are the photo's dimension lines, each with its `label`. */
+export function PhotoThumbnail({photo, uri, lines}) {
   // A photo with lines is shown whole, since cropping would hide some of them.
   const size = lines.length > 0 ? fitSize(photo, TILE) : TILE;
   return (

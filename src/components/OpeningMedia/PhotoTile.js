@@ -2,6 +2,8 @@ import {useTranslation} from 'react-i18next';
 import {Icon} from 'common/Icon/Icon';
 import {Footnote} from 'common/Text/Text';
 import {Touchable} from 'common/Touchable/Touchable';
+import {useLengthFormat} from 'hooks/useLengthFormat';
+import {describeDimensionLine} from 'localization/describeDimensionLine';
 import {FILE_STATE_ICONS} from './fileStates';
 import {PhotoThumbnail} from './PhotoThumbnail';
 import {useStyles} from './styles';
@@ -9,9 +11,16 @@ import {useStyles} from './styles';
 export function PhotoTile({photo, number, units, storedFiles, onPress}) {
   const {t} = useTranslation();
   const styles = useStyles();
-  const {fileState, thumbnailPath} = photo;
+  const {formatLength} = useLengthFormat(units);
+  const {fileState, thumbnailPath, caption, dimensionLines, readings} = photo;
+  const lines = dimensionLines.map(line => ({
+    ...line,
+    label: describeDimensionLine(t, line, {readings, formatLength}),
+  }));
   const isReady = fileState === 'ready';
-  const detail = isReady ? photo.caption : t(`fileStates.${fileState}.title`);
+  const detail = isReady
+    ? [caption, ...lines.map(line => line.label)].filter(Boolean).join(', ')
+    : t(`fileStates.${fileState}.title`);
   const nameKey = detail ? 'photos.nameWithDetail' : 'photos.name';
 
   function renderContent() {
@@ -29,7 +38,7 @@ export function PhotoTile({photo, number, units, storedFiles, onPress}) {
       return <Icon name="image" size={24} color="neutralText" />;
     }
     const uri = storedFiles.getUri(thumbnailPath);
-    return <PhotoThumbnail photo={photo} uri={uri} units={units} />;
+    return <PhotoThumbnail photo={photo} uri={uri} lines={lines} />;
   }
 
   return (

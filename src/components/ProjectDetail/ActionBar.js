@@ -42,7 +42,7 @@ export function ActionBar({project, openingCount, onExport, onReopen}) {
         <Button
           key="reopen"
           icon={hasIcons && 'lock-open'}
-          label={t('projectDetail.reopen')}
+          label={t('readOnly.reopen')}
           onPress={onReopen}
           style={styles.mainAction}
         />

@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {dequal} from 'dequal';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
@@ -15,7 +16,7 @@ const MOVE_OFFSETS = {moveUp: -1, moveDown: 1};
 function arePropsEqual(previous, next) {
   return Object.keys(next).every(name =>
     name === 'opening'
-      ? JSON.stringify(previous.opening) === JSON.stringify(next.opening)
+      ? dequal(previous.opening, next.opening)
       : previous[name] === next[name],
   );
 }

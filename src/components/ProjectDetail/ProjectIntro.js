@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button} from 'common/Button/Button';
 import {Notice} from 'common/Notice/Notice';
+import {ReadOnlyNotice} from 'common/ReadOnlyNotice/ReadOnlyNotice';
 import {SectionHeader} from 'common/SectionHeader/SectionHeader';
 import {SegmentedControl} from 'common/SegmentedControl/SegmentedControl';
 import {ProjectConflictNotice} from 'components/Sync/ProjectConflictNotice';
@@ -40,14 +41,7 @@ export function ProjectIntro({
         value={project.status}
         onChange={onChangeStatus}
       />
-      {isReadOnly(project) && (
-        <Notice
-          tone="neutral"
-          icon="lock"
-          title={t('projectDetail.closed.title')}
-          detail={t('projectDetail.closed.detail')}
-        />
-      )}
+      {isReadOnly(project) && <ReadOnlyNotice />}
       {project.isRecovered && (
         <Notice
           tone="info"

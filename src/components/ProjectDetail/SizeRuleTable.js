@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {SectionHeader} from 'common/SectionHeader/SectionHeader';
-import {Body, BodyStrong} from 'common/Text/Text';
+import {ValueRow} from 'common/ValueRow/ValueRow';
 import {useLengthFormat} from 'hooks/useLengthFormat';
 import {useStyles} from './styles';
 
@@ -13,12 +13,11 @@ export function SizeRuleTable({title, fields, project}) {
     <View style={styles.summarySection}>
       <SectionHeader title={title} />
       {fields.map(field => (
-        <View key={field} accessible style={styles.tableRow}>
-          <Body color="textMuted" style={styles.growing}>
-            {t(`sizeRules.${field}`)}
-          </Body>
-          <BodyStrong>{formatLengthWithUnit(project[field])}</BodyStrong>
-        </View>
+        <ValueRow
+          key={field}
+          label={t(`sizeRules.${field}`)}
+          value={formatLengthWithUnit(project[field])}
+        />
       ))}
     </View>
   );

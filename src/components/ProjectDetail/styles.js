@@ -75,7 +75,6 @@ export const useStyles = createThemedStyles(
     listFooter: {padding: spacing.lg},
     summary: {gap: spacing.md},
     summarySection: {gap: spacing.xs},
-    tableRow: {flexDirection: 'row', gap: spacing.md},
 
     secondaryAction: {paddingHorizontal: spacing.md},
     mainAction: {flex: 1, paddingHorizontal: spacing.sm},

@@ -1,7 +1,7 @@
 import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Notice} from 'common/Notice/Notice';
 import {ReadingScrollView} from 'common/ReadingInput/ReadingScrollView';
+import {ReadOnlyNotice} from 'common/ReadOnlyNotice/ReadOnlyNotice';
 import {CLEARANCE_RULES} from 'common/SizeRulesFields/ruleGroups';
 import {FormTextField} from 'common/TextField/FormTextField';
 import {isReadOnly} from 'domain/statusTransitions';
@@ -31,13 +31,7 @@ export function ProjectEditor({project}) {
         ref={scrollViewRef}
         controller={sizeRuleInput.controller}
         bottomOffset={SAVE_BAR_CLEARANCE}>
-        {isClosed && (
-          <Notice
-            tone="neutral"
-            icon="lock"
-            title={t('errors.projectClosed')}
-          />
-        )}
+        {isClosed && <ReadOnlyNotice projectId={project.id} />}
         <IdentityFields form={form} isNew={!project} isReadOnly={isClosed} />
         <ContextField
           control={control}

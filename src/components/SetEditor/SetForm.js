@@ -5,16 +5,16 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button} from 'common/Button/Button';
 import {Header} from 'common/Header/Header';
-import {Notice} from 'common/Notice/Notice';
 import {ReadingDock} from 'common/ReadingInput/ReadingDock';
 import {ReadingScrollView} from 'common/ReadingInput/ReadingScrollView';
+import {ReadOnlyNotice} from 'common/ReadOnlyNotice/ReadOnlyNotice';
+import {SaveFailureBar} from 'common/SaveFailureBar/SaveFailureBar';
 import {Screen} from 'common/Screen/Screen';
 import {checkWindowSet} from 'domain/checkWindowSet';
 import {hasElementSize} from 'domain/drawing/layOutSet';
 import {isReadOnly as isProjectReadOnly} from 'domain/statusTransitions';
 import {useIsTablet} from 'hooks/useIsTablet';
 import {useLaserMode} from 'hooks/useLaserMode';
-import {describeError} from 'localization/describeError';
 import {DrawingCard} from './DrawingCard';
 import {ElementCard} from './ElementCard';
 import {ElementChips} from './ElementChips';
@@ -105,26 +105,17 @@ export function SetForm({project, openings, initialOpeningId}) {
           )}
         </Header>
         {saveError && (
-          <Notice
-            tone="error"
+          <SaveFailureBar
             title={t('setEditor.saveFailed')}
-            detail={describeError(t, saveError)}
-            actionLabel={t('common.retry')}
-            onAction={saveSet}
-            style={styles.saveError}
+            error={saveError}
+            onRetry={saveSet}
           />
         )}
         <ReadingScrollView
           ref={scrollViewRef}
           controller={controller}
           hasBottomInset={isTablet}>
-          {isReadOnly && (
-            <Notice
-              tone="neutral"
-              icon="lock"
-              detail={t('errors.projectClosed')}
-            />
-          )}
+          {isReadOnly && <ReadOnlyNotice projectId={project.id} />}
           {/* Without an opening to start from, choosing one is the first step. */}
           {!initialOpeningId && openingChoice}
           {!isTablet && (

@@ -12,10 +12,12 @@ export function SetResultBar({controller, check, frame, units}) {
   const isTooLarge = check?.warnings.length > 0;
 
   function getDetail() {
+    if (check?.warnings.length > 1) {
+      const {width, height} = check.spare;
+      return t('setEditor.fit.excess', {width: -width, height: -height});
+    }
     if (isTooLarge) {
-      return check.warnings
-        .map(warning => describeWarning(t, warning).title)
-        .join(' · ');
+      return describeWarning(t, check.warnings[0]).title;
     }
     return frame
       ? t('setEditor.frame', {size: formatSize(frame).replace(/ /g, '\u00A0')})

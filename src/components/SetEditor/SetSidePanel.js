@@ -2,11 +2,11 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {SidePanel} from 'common/SidePanel/SidePanel';
 import {Body, Caption, Title} from 'common/Text/Text';
+import {ValueRow} from 'common/ValueRow/ValueRow';
 import {hasElementSize} from 'domain/drawing/layOutSet';
 import {useLengthFormat} from 'hooks/useLengthFormat';
 import {FitNotices} from './FitNotices';
 import {SetDrawing} from './SetDrawing';
-import {SizeRow} from './SizeRow';
 
 const DRAWING_HEIGHT = 280;
 
@@ -30,13 +30,13 @@ export function SetSidePanel({editor, check, frame, units}) {
       />
       <FitNotices check={check} />
       {frame && (
-        <SizeRow
+        <ValueRow
           label={t('sizes.recommendedFrame')}
           value={formatSize(frame)}
         />
       )}
       {editor.elements.map((element, index) => (
-        <SizeRow
+        <ValueRow
           key={index}
           label={t('setEditor.elementChip', {
             number: index + 1,

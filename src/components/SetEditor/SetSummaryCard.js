@@ -31,7 +31,6 @@ export function SetSummaryCard({
           <ListRow
             icon="columns-2"
             title={t('setSummary.add')}
-            aria-label={t('setSummary.add')}
             detail={t('setSummary.addDetail')}
             onPress={onPress}
           />

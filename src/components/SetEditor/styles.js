@@ -3,7 +3,6 @@ import {createThemedStyles} from 'theme/createThemedStyles';
 export const useStyles = createThemedStyles(({colors, radii, spacing}) => ({
   columns: {flex: 1, flexDirection: 'row'},
   fill: {flex: 1},
-  saveError: {marginHorizontal: spacing.lg, marginBottom: spacing.sm},
 
   drawingCard: {padding: spacing.sm},
   // Out of the flow, so that the drawing never keeps its card from shrinking.
@@ -33,7 +32,6 @@ export const useStyles = createThemedStyles(({colors, radii, spacing}) => ({
 
   details: {gap: spacing.md},
   options: {flexGrow: 0, flexShrink: 1, marginHorizontal: -spacing.lg},
-  sizeRow: {flexDirection: 'row', gap: spacing.sm},
   summary: {gap: spacing.xs},
   summaryCard: {
     flexDirection: 'row',

@@ -3,6 +3,7 @@ import {View} from 'react-native';
 import {Icon} from 'common/Icon/Icon';
 import {Caption, ControlText} from 'common/Text/Text';
 import {Touchable} from 'common/Touchable/Touchable';
+import {attachUnits} from 'localization/attachUnits';
 import {ROUTES} from 'navigation/routes';
 import {useStyles} from './styles';
 
@@ -41,9 +42,9 @@ export function FindingRow({title, detail, tone, opening, field}) {
         <ControlText
           color={appearance.title}
           style={tone !== 'neutral' && styles.emphasized}>
-          {title}
+          {attachUnits(title)}
         </ControlText>
-        <Caption color={appearance.detail}>{detail}</Caption>
+        <Caption color={appearance.detail}>{attachUnits(detail)}</Caption>
       </View>
       <View style={styles.chevron}>
         <Icon name="chevron-right" color={appearance.detail} />

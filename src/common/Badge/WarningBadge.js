@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {Badge} from 'common/Badge/Badge';
+import {Badge} from './Badge';
 
 export function WarningBadge({evaluation: {warnings, hasError}}) {
   const {t} = useTranslation();

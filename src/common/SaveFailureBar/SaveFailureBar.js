@@ -1,0 +1,33 @@
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Button} from 'common/Button/Button';
+import {Footnote, Label} from 'common/Text/Text';
+import {useAnnouncement} from 'hooks/useAnnouncement';
+import {describeError} from 'localization/describeError';
+import {useStyles} from './styles';
+
+/** Pinned under the header, and low enough to leave the active field in view. */
+export function SaveFailureBar({title, error, onRetry}) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  useAnnouncement(title);
+  return (
+    <View role="alert" style={styles.bar}>
+      <View style={styles.texts}>
+        <Label color="errorText" maxFontSizeMultiplier={1.1}>
+          {title}
+        </Label>
+        <Footnote color="errorText" maxFontSizeMultiplier={1.1}>
+          {describeError(t, error)}
+        </Footnote>
+      </View>
+      <Button
+        isCompact
+        variant="destructiveText"
+        label={t('common.retry')}
+        onPress={onRetry}
+        style={styles.retryButton}
+      />
+    </View>
+  );
+}
