@@ -65,5 +65,8 @@ module.exports = {
     createScreenProject('ios'),
     createScreenProject('android'),
   ],
-  testTimeout: 60_000,
+  // The default leaves one core idle, which is half of a 2-core machine.
+  maxWorkers: '100%',
+  // With a cold cache, a file's first test also compiles the libraries it uses.
+  testTimeout: 180_000,
 };

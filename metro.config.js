@@ -13,6 +13,9 @@ module.exports = mergeConfig(defaultConfig, {
     }),
   },
   resolver: {
+    // Without 'module', the CommonJS build of @hookform/resolvers/zod brings in
+    // a second copy of react-hook-form.
+    resolverMainFields: ['react-native', 'browser', 'module', 'main'],
     assetExts: assetExts.filter(extension => extension !== 'svg'),
     sourceExts: [...sourceExts, 'svg'],
   },

@@ -34,24 +34,28 @@ function buildBundle(platform, bundlePath) {
     `--platform=${platform}`,
     '--entry-file=index.js',
     '--dev=false',
-    // Release builds for Hermes are not minified either.
-    '--minify=false',
+    // As android/app/build.gradle and ios/.xcode.env set it.
+    '--minify=true',
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${bundlePath}.map`,
   ]);
 }
 
-function assertNoDevelopmentSources(bundlePath) {
+function readSourcePaths(bundlePath) {
   const {sources} = JSON.parse(fs.readFileSync(`${bundlePath}.map`, 'utf8'));
   const relativePaths = sources.map(source =>
     path.relative(projectDirectory, source).replaceAll(path.sep, '/'),
   );
-  // Guards the check below against a change in how Metro writes paths.
+  // Guards the checks below against a change in how Metro writes paths.
   if (!relativePaths.includes('src/App.js')) {
     throw new Error(`${bundlePath}.map does not list src/App.js`);
   }
-  const forbiddenPaths = relativePaths.filter(relativePath =>
-    DEVELOPMENT_SOURCE.test(relativePath),
+  return relativePaths;
+}
+
+function assertNoDevelopmentSources(bundlePath, sourcePaths) {
+  const forbiddenPaths = sourcePaths.filter(sourcePath =>
+    DEVELOPMENT_SOURCE.test(sourcePath),
   );
   if (forbiddenPaths.length > 0) {
     throw new Error(
@@ -60,7 +64,22 @@ function assertNoDevelopmentSources(bundlePath) {
   }
 }
 
-/** Uses the flags of React Native's release builds. Returns the byte count. */
+// Metro can pick both the ES module and the CommonJS build of this package.
+function assertSingleFormLibrary(bundlePath, sourcePaths) {
+  const buildPaths = sourcePaths.filter(sourcePath =>
+    sourcePath.startsWith('node_modules/react-hook-form/'),
+  );
+  if (buildPaths.length !== 1) {
+    throw new Error(
+      `${bundlePath} must hold one build of react-hook-form, and holds: ${buildPaths.join(', ')}`,
+    );
+  }
+}
+
+/**
+ * Uses the flags of the release builds. Xcode passes -output-source-map because
+ * ios/.xcode.env sets SOURCEMAP_FILE. Returns the byte count.
+ */
 function compileBytecode(bundlePath) {
   const hermescPath = path.join(
     getPackageDirectory('hermes-compiler'),
@@ -77,7 +96,9 @@ fs.mkdirSync(outputDirectory, {recursive: true});
 for (const platform of PLATFORMS) {
   const bundlePath = path.join(outputDirectory, `${platform}.bundle`);
   buildBundle(platform, bundlePath);
-  assertNoDevelopmentSources(bundlePath);
+  const sourcePaths = readSourcePaths(bundlePath);
+  assertNoDevelopmentSources(bundlePath, sourcePaths);
+  assertSingleFormLibrary(bundlePath, sourcePaths);
   const byteCount = compileBytecode(bundlePath);
   if (byteCount >= MAX_BYTECODE_BYTES) {
     throw new Error(

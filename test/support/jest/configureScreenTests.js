@@ -1,8 +1,15 @@
-import {configure} from '@testing-library/react-native';
+import {cleanupAsync, configure} from '@testing-library/react-native/pure';
 
-// The first render of a file loads React Native's modules lazily, which takes
-// seconds on a busy machine.
-configure({asyncUtilTimeout: 10_000});
+// With a cold cache, the first render compiles the libraries that it uses.
+configure({asyncUtilTimeout: 60_000});
+
+// The library's own clean-up first yields to the event loop, where the timers of
+// lists and animations would update the mounted tree outside act().
+afterEach(cleanupAsync);
+
+// Node's default. React captures a stack for each element, and Jest raises the
+// limit to 100 frames.
+Error.stackTraceLimit = 10;
 
 // react-native-draggable-flatlist causes both, the first on every render.
 const LIBRARY_WARNING =
