@@ -441,7 +441,7 @@ export default {
     name: 'Name',
     layout: 'Anordnung',
     horizontal: 'Nebeneinander',
-    opening: 'Öffnung',
+    opening: 'Öffnung {{label}}',
     chooseOpening: 'Öffnung für diese Kombination',
     chooseOpeningHint:
       'Öffnungen, die schon eine Kombination haben, werden nicht angezeigt.',

@@ -433,7 +433,7 @@ export default {
     name: 'Name',
     layout: 'Layout',
     horizontal: 'Horizontal row',
-    opening: 'Opening',
+    opening: 'Opening {{label}}',
     chooseOpening: 'Opening for this set',
     chooseOpeningHint: 'Openings that already have a set are not listed.',
     newOpening: 'New opening {{label}}',

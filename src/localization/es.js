@@ -442,7 +442,7 @@ export default {
     name: 'Nombre',
     layout: 'Disposición',
     horizontal: 'Fila horizontal',
-    opening: 'Hueco',
+    opening: 'Hueco {{label}}',
     chooseOpening: 'Hueco de este conjunto',
     chooseOpeningHint: 'No se muestran los huecos que ya tienen un conjunto.',
     newOpening: 'Nuevo hueco {{label}}',

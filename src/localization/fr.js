@@ -456,7 +456,7 @@ export default {
     name: 'Nom',
     layout: 'Disposition',
     horizontal: 'Rangée horizontale',
-    opening: 'Baie',
+    opening: 'Baie {{label}}',
     chooseOpening: 'Baie de cet ensemble',
     chooseOpeningHint:
       'Les baies qui ont déjà un ensemble ne sont pas proposées.',

@@ -452,7 +452,7 @@ export default {
     name: 'Nome',
     layout: 'Disposizione',
     horizontal: 'Fila orizzontale',
-    opening: 'Vano',
+    opening: 'Vano {{label}}',
     chooseOpening: 'Vano di questo composto',
     chooseOpeningHint: 'I vani che hanno già un composto non sono elencati.',
     newOpening: 'Nuovo vano {{label}}',

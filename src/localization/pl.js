@@ -455,7 +455,7 @@ export default {
     name: 'Nazwa',
     layout: 'Układ',
     horizontal: 'Poziomy',
-    opening: 'Otwór',
+    opening: 'Otwór {{label}}',
     chooseOpening: 'Otwór dla tego zestawu',
     chooseOpeningHint: 'Lista nie zawiera otworów, które mają już zestaw.',
     newOpening: 'Nowy otwór {{label}}',

@@ -119,3 +119,35 @@ test('a change to the tablet layout keeps the focus and pending digits', async (
   await expect(getField(page, 'Width top')).toBeFocused();
   await expectValue(page, 'Width top', '9');
 });
+
+test.describe('on the smallest phone', () => {
+  test.use({viewport: {width: 320, height: 568}});
+
+  test.beforeEach(({app}) => app.tap('W1'));
+
+  test('the title goes to the type, label and room', async ({page}) => {
+    await expect(page.getByRole('textbox', {name: 'Room'})).toBeInViewport({
+      ratio: 1,
+    });
+  });
+
+  test('Start measuring returns to the first field', async ({app, page}) => {
+    await app.tap('Kitchen');
+
+    await app.tap('Start measuring');
+
+    await expect(page.getByLabel('Width top')).toBeFocused();
+    await expect(page.getByLabel('Width top')).toBeInViewport({ratio: 1});
+  });
+});
+
+test('a new set for this opening is ready for the meter', async ({
+  app,
+  page,
+}) => {
+  await app.fireReadings(...ALL_READINGS);
+
+  await app.tap('Add set');
+
+  await expect(getField(page, 'Element width')).toBeFocused();
+});

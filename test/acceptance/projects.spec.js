@@ -175,3 +175,36 @@ test('the site check leads to a wrong reading and then is all clear', async ({
 
   await expect(page.getByText('All clear')).toBeVisible();
 });
+
+test('text typed straight after Enter goes to the next field', async ({
+  app,
+  page,
+}) => {
+  await app.tap('Create project');
+  await page.getByRole('textbox', {name: 'Name'}).fill('Flat 4B');
+
+  await page.keyboard.type('\nHarbour');
+
+  await expect(page.getByRole('textbox', {name: 'Client'})).toHaveValue(
+    'Harbour',
+  );
+});
+
+test('a toast without a button does not block the search field', async ({
+  app,
+  page,
+}) => {
+  await app.seed({projects: [{name: 'Flat 4B'}, {name: 'Bakery'}]});
+  await app.tap('More actions');
+  await app.tap('Delete project');
+  await app.tap('Delete');
+  await expect(page.getByText('Project deleted')).toBeInViewport({ratio: 1});
+  await expect(
+    page.getByRole('alertdialog', {includeHidden: true}),
+  ).toHaveCount(0);
+
+  // Forced, so that the click does not wait for the toast to leave.
+  await page.getByRole('searchbox').click({force: true});
+
+  await expect(page.getByRole('searchbox')).toBeFocused();
+});

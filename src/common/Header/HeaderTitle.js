@@ -1,4 +1,5 @@
 import {View} from 'react-native';
+import {Icon} from 'common/Icon/Icon';
 import {Footnote, Heading, Title} from 'common/Text/Text';
 import {Touchable} from 'common/Touchable/Touchable';
 import {styles} from './styles';
@@ -14,9 +15,12 @@ export function HeaderTitle({
   const lines = (
     <>
       {Boolean(title) && (
-        <TitleText role="heading" numberOfLines={1}>
-          {title}
-        </TitleText>
+        <View style={styles.titleLine}>
+          <TitleText role="heading" numberOfLines={1} style={styles.titleText}>
+            {title}
+          </TitleText>
+          {onTitlePress && <Icon name="pencil" size={14} color="textMuted" />}
+        </View>
       )}
       {Boolean(subtitle) && <Footnote numberOfLines={1}>{subtitle}</Footnote>}
     </>

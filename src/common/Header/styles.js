@@ -13,4 +13,6 @@ export const styles = StyleSheet.create({
   },
   withoutLeading: {paddingLeft: spacing.lg},
   title: {flex: 1, minHeight: sizes.touchTarget, justifyContent: 'center'},
+  titleLine: {flexDirection: 'row', alignItems: 'center', gap: 6},
+  titleText: {flexShrink: 1},
 });

@@ -8,12 +8,16 @@ export function RowContent({icon, title, value, detail, detailColor, color}) {
   return (
     <>
       {icon && <Icon name={icon} color={color} />}
-      <View style={styles.content}>
-        <View style={[styles.texts, Boolean(detail) && styles.textsWithDetail]}>
-          <Body color={color}>{title}</Body>
-          {Boolean(detail) && <Caption color={detailColor}>{detail}</Caption>}
+      <View style={styles.texts}>
+        <View style={styles.titleLine}>
+          <Body color={color} style={styles.shrinking}>
+            {title}
+          </Body>
+          {Boolean(value) && (
+            <Caption style={styles.shrinking}>{value}</Caption>
+          )}
         </View>
-        {Boolean(value) && <Caption style={styles.value}>{value}</Caption>}
+        {Boolean(detail) && <Caption color={detailColor}>{detail}</Caption>}
       </View>
     </>
   );

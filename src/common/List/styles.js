@@ -20,18 +20,15 @@ export const useStyles = createThemedStyles(
       borderTopWidth: 1,
       borderTopColor: colors.border,
     },
+    texts: {flex: 1},
     // The value drops below the title when both do not fit on one line.
-    content: {
-      flex: 1,
+    titleLine: {
       flexDirection: 'row',
       flexWrap: 'wrap',
       alignItems: 'center',
       justifyContent: 'space-between',
       columnGap: spacing.sm,
     },
-    texts: {flexShrink: 1},
-    // A long detail wraps before it pushes the value down.
-    textsWithDetail: {flexGrow: 1, flexBasis: '50%'},
-    value: {flexShrink: 1},
+    shrinking: {flexShrink: 1},
   }),
 );

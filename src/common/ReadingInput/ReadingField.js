@@ -17,6 +17,7 @@ const LABEL_COLORS = {
 /**
  * One value, entered with the meter or the keypad. `tone` is 'warning' or
  * 'error', and `tag` is a short note beside the label, such as "min".
+ * `tagIcon` is drawn in its place in a narrow field.
  */
 export const ReadingField = memo(function ReadingField({
   controller,
@@ -27,6 +28,7 @@ export const ReadingField = memo(function ReadingField({
   units = 'mm',
   tone,
   tag,
+  tagIcon,
   isReadOnly = false,
   style,
 }) {
@@ -51,7 +53,12 @@ export const ReadingField = memo(function ReadingField({
       disabled={isReadOnly}
       onPress={() => controller.focusField(field)}
       style={[styles.field, styles[appearance], style]}>
-      <FieldHeader label={label} color={LABEL_COLORS[appearance]} tag={tag} />
+      <FieldHeader
+        label={label}
+        color={LABEL_COLORS[appearance]}
+        tag={tag}
+        tagIcon={tagIcon}
+      />
       <MeterTextInput
         controller={controller}
         field={field}

@@ -1,6 +1,7 @@
 import {useEffect, useEffectEvent, useImperativeHandle, useRef} from 'react';
 import {View} from 'react-native';
 import {FormScrollView} from 'common/FormScrollView/FormScrollView';
+import {SINK_FIELD} from './createReadingController';
 import {useStyles} from './styles';
 
 // Around the input, for the field's label above and its border below.
@@ -26,24 +27,29 @@ export function ReadingScrollView({
   const styles = useStyles();
   const viewportRef = useRef(null);
   const scrollViewRef = useRef(null);
-  const scrollOffsetRef = useRef(0);
+  const contentTopRef = useRef(null);
 
   async function scrollBy(view, getDistance) {
     if (!view || !viewportRef.current) {
       return;
     }
-    const distance = getDistance(
-      ...(await Promise.all([view, viewportRef.current].map(measureView))),
+    // The offset is measured too: the last scroll event can be older than the layout.
+    const [target, viewport, content] = await Promise.all(
+      [view, viewportRef.current, contentTopRef.current].map(measureView),
     );
+    const distance = getDistance(target, viewport);
     if (distance !== 0) {
-      const y = Math.max(0, scrollOffsetRef.current + distance);
+      const y = Math.max(0, viewport.top - content.top + distance);
       scrollViewRef.current?.scrollTo({y, animated: false});
     }
   }
 
   function revealActiveField() {
-    const input = controller.getInput(controller.getState().activeField);
-    scrollBy(input, (field, viewport) => {
+    const {activeField} = controller.getState();
+    if (activeField === SINK_FIELD) {
+      return;
+    }
+    scrollBy(controller.getInput(activeField), (field, viewport) => {
       const hiddenBelow =
         field.bottom + READING_MARGINS.bottom - viewport.bottom;
       const hiddenAbove = viewport.top - field.top + READING_MARGINS.top;
@@ -73,13 +79,12 @@ export function ReadingScrollView({
       ref={viewportRef}
       onLayout={revealActiveField}
       style={styles.viewport}>
-      <FormScrollView
-        {...scrollViewProps}
-        ref={scrollViewRef}
-        scrollEventThrottle={16}
-        onScroll={({nativeEvent}) => {
-          scrollOffsetRef.current = nativeEvent.contentOffset.y;
-        }}>
+      <FormScrollView {...scrollViewProps} ref={scrollViewRef}>
+        <View
+          ref={contentTopRef}
+          collapsable={false}
+          style={styles.contentTop}
+        />
         {children}
       </FormScrollView>
     </View>

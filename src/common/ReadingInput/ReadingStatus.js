@@ -3,6 +3,7 @@ import {View} from 'react-native';
 import {Caption} from 'common/Text/Text';
 import {useAnnouncement} from 'hooks/useAnnouncement';
 import {useLengthFormat} from 'hooks/useLengthFormat';
+import {attachUnits} from 'localization/attachUnits';
 import {describeReadingStatus} from './describeReadingStatus';
 import {StatusAction} from './StatusAction';
 import {useStyles} from './styles';
@@ -33,7 +34,7 @@ export function ReadingStatus({controller}) {
         numberOfLines={3}
         maxFontSizeMultiplier={1.3}
         style={styles.statusText}>
-        {status.text}
+        {attachUnits(status.text)}
       </Caption>
       <StatusAction controller={controller} />
     </View>

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button} from 'common/Button/Button';
+import {InlineAction} from 'common/Button/InlineAction';
 import {ROUTES} from 'navigation/routes';
 import {useReadingState} from './useReadingController';
 
@@ -36,5 +36,5 @@ export const StatusAction = memo(function StatusAction({controller}) {
     },
     undo: {label: t('common.undo'), icon: 'undo-2', onPress: controller.undo},
   }[action];
-  return <Button isCompact variant="text" {...buttonProps} />;
+  return <InlineAction {...buttonProps} />;
 });

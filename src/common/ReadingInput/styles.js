@@ -9,6 +9,7 @@ const getKeypadHeight = keyHeight => 4 * keyHeight + 3 * KEY_GAP + spacing.xxs;
 export const useStyles = createThemedStyles(
   ({colors, fonts, radii, sizes, typography}) => ({
     viewport: {flex: 1},
+    contentTop: {position: 'absolute', top: 0},
 
     field: {
       flex: 1,
@@ -35,6 +36,7 @@ export const useStyles = createThemedStyles(
     fieldHeader: {
       flexDirection: 'row',
       flexWrap: 'wrap',
+      alignItems: 'center',
       justifyContent: 'space-between',
       columnGap: spacing.xxs,
     },

@@ -3,6 +3,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Icon} from 'common/Icon/Icon';
 import {Caption, Footnote, SizeText} from 'common/Text/Text';
 import {Touchable} from 'common/Touchable/Touchable';
+import {attachUnits} from 'localization/attachUnits';
 import {spacing} from 'theme/metrics';
 import {useStyles} from './styles';
 
@@ -37,31 +38,33 @@ export function ResultBar({
       <Row
         onPress={onPress}
         style={[styles.row, isCompact && styles.compactRow]}>
-        <View style={styles.texts}>
-          {!isCompact && (
-            <Footnote color="textMutedOnInverse" numberOfLines={1}>
-              {title}
-            </Footnote>
-          )}
-          {/* It wraps if it must: a truncated size would be misread. */}
-          <SizeText
-            color="textOnInverse"
-            maxFontSizeMultiplier={isNarrow ? 1 : 1.3}>
-            {sizeText}
-            {Boolean(units) && (
-              <Caption color="textMutedOnInverse"> {units}</Caption>
+        <View style={styles.sizeLine}>
+          <View style={styles.texts}>
+            {!isCompact && (
+              <Footnote color="textMutedOnInverse" numberOfLines={1}>
+                {title}
+              </Footnote>
             )}
-          </SizeText>
-          {!isCompact && (
-            <Footnote
-              color={detailColor}
-              numberOfLines={isAboveKeypad || isShort ? 1 : 2}>
-              {detail}
-            </Footnote>
-          )}
+            {/* It wraps if it must: a truncated size would be misread. */}
+            <SizeText
+              color="textOnInverse"
+              maxFontSizeMultiplier={isNarrow ? 1 : 1.3}>
+              {sizeText}
+              {Boolean(units) && (
+                <Caption color="textMutedOnInverse"> {units}</Caption>
+              )}
+            </SizeText>
+          </View>
+          {badge}
+          {onPress && <Icon name="chevron-up" color="textOnInverse" />}
         </View>
-        {badge}
-        {onPress && <Icon name="chevron-up" color="textOnInverse" />}
+        {!isCompact && (
+          <Footnote
+            color={detailColor}
+            numberOfLines={isAboveKeypad || isShort ? 1 : 2}>
+            {attachUnits(detail)}
+          </Footnote>
+        )}
       </Row>
       {children}
     </View>

@@ -9,13 +9,12 @@ export const useStyles = createThemedStyles(
     },
     row: {
       minHeight: sizes.touchTarget,
-      flexDirection: 'row',
-      alignItems: 'center',
-      gap: spacing.sm,
+      justifyContent: 'center',
       paddingVertical: spacing.sm,
       paddingHorizontal: spacing.lg,
     },
     compactRow: {paddingVertical: 0},
+    sizeLine: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
     texts: {flex: 1},
   }),
 );

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Button} from 'common/Button/Button';
+import {InlineAction} from 'common/Button/InlineAction';
 import {Footnote, Label} from 'common/Text/Text';
 import {useAnnouncement} from 'hooks/useAnnouncement';
 import {describeError} from 'localization/describeError';
@@ -21,12 +21,11 @@ export function SaveFailureBar({title, error, onRetry}) {
           {describeError(t, error)}
         </Footnote>
       </View>
-      <Button
-        isCompact
-        variant="destructiveText"
+      <InlineAction
+        icon="refresh-cw"
+        color="errorText"
         label={t('common.retry')}
         onPress={onRetry}
-        style={styles.retryButton}
       />
     </View>
   );

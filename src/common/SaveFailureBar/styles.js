@@ -12,5 +12,4 @@ export const useStyles = createThemedStyles(({colors, spacing}) => ({
     backgroundColor: colors.errorTint,
   },
   texts: {flex: 1},
-  retryButton: {maxWidth: '40%'},
 }));

@@ -25,7 +25,11 @@ export function SegmentedControl({
             isDisabled={isDisabled || option.isDisabled}
             disabledStyle={isSelected ? styles.selected : undefined}
             onPress={isSelected ? undefined : () => onChange(option.value)}
-            style={[styles.segment, isSelected && styles.selected]}>
+            style={[
+              styles.segment,
+              options.length === 2 && styles.halfSegment,
+              isSelected && styles.selected,
+            ]}>
             <Label
               color={isSelected ? 'text' : 'textMuted'}
               style={styles.label}>

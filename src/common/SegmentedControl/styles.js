@@ -19,6 +19,7 @@ export const useStyles = createThemedStyles(
       paddingHorizontal: spacing.xs,
       borderRadius: radii.input,
     },
+    halfSegment: {minWidth: '40%'},
     selected: {
       backgroundColor: colors.surface,
       boxShadow: `0 1px 3px ${colors.shadow}`,

@@ -23,11 +23,15 @@ export function ToastMessage({message, tone, actionLabel, onAction, onHide}) {
   }
 
   return (
-    <View role={tone === 'error' ? 'alert' : 'status'} style={styles.toast}>
-      <Icon {...TONE_ICONS[tone]} />
-      <ControlText color="textOnInverse" style={styles.message}>
-        {message}
-      </ControlText>
+    <View
+      role={tone === 'error' ? 'alert' : 'status'}
+      style={[styles.toast, !onAction && styles.passive]}>
+      <View style={styles.message}>
+        <Icon {...TONE_ICONS[tone]} />
+        <ControlText color="textOnInverse" style={styles.text}>
+          {message}
+        </ControlText>
+      </View>
       {onAction && (
         <Button
           isCompact

@@ -99,7 +99,7 @@ export function OpeningForm({project, draft, onLoadOpening}) {
             control={control}
             controller={controller}
             exits={exits}
-            onTitlePress={showDetails}
+            onTitlePress={isReadOnly ? undefined : showDetails}
           />
           {saveError && (
             <SaveFailureBar

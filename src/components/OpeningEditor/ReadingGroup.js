@@ -36,6 +36,8 @@ export const ReadingGroup = memo(function ReadingGroup({
   const styles = useStyles();
   const minWidth =
     PAIR_MIN_WIDTH * Math.min(useWindowDimensions().fontScale, 1.3);
+  const clusters = splitIntoClusters(readings);
+  const isNarrow = clusters.length > 1;
   const spreadKey = name === 'others' ? 'opening.difference' : 'opening.spread';
   return (
     <View style={styles.group}>
@@ -44,7 +46,7 @@ export const ReadingGroup = memo(function ReadingGroup({
         detail={spreadMm !== null && t(spreadKey, {value: spreadMm})}
       />
       <View style={styles.clusters}>
-        {splitIntoClusters(readings).map((cluster, index) => (
+        {clusters.map((cluster, index) => (
           <View key={index} style={[styles.fieldRow, styles.fill, {minWidth}]}>
             {cluster.map(({field, valueMm, tone, ...marks}) => (
               <ReadingField
@@ -57,6 +59,7 @@ export const ReadingGroup = memo(function ReadingGroup({
                 units={units}
                 tone={tone}
                 tag={getTagKey(marks) && t(getTagKey(marks))}
+                tagIcon={marks.isCopied && isNarrow ? 'copy' : undefined}
                 isReadOnly={isReadOnly}
               />
             ))}

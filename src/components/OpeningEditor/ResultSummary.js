@@ -1,21 +1,19 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {BottomSheet} from 'common/BottomSheet/BottomSheet';
 import {WarningBadge} from 'common/Badge/WarningBadge';
-import {Button} from 'common/Button/Button';
+import {BottomSheet} from 'common/BottomSheet/BottomSheet';
 import {useIsKeypadVisible} from 'common/ReadingInput/useReadingController';
 import {ResultBar} from 'common/ResultBar/ResultBar';
 import {useAnnouncement} from 'hooks/useAnnouncement';
 import {useLengthFormat} from 'hooks/useLengthFormat';
 import {describeResult} from './describeResult';
+import {ResultActions} from './ResultActions';
 import {ResultDetails} from './ResultDetails';
-import {useStyles} from './styles';
 import {useOpeningResult} from './useOpeningResult';
 
 /** A phone's result bar, and the sheet with the details that it opens. */
 export function ResultSummary({controller, onNextOpening}) {
   const {t} = useTranslation();
-  const styles = useStyles();
   const result = useOpeningResult();
   const lengthFormat = useLengthFormat(result.project.units);
   const isKeypadVisible = useIsKeypadVisible(controller);
@@ -32,12 +30,10 @@ export function ResultSummary({controller, onNextOpening}) {
         isAboveKeypad={isKeypadVisible}
         onPress={() => setIsSheetVisible(true)}>
         {onNextOpening && !isKeypadVisible && (
-          <Button
-            isCompact
-            icon="plus"
-            label={t('opening.nextOpening')}
-            onPress={onNextOpening}
-            style={styles.nextOpeningButton}
+          <ResultActions
+            opening={result.opening}
+            controller={controller}
+            onNextOpening={onNextOpening}
           />
         )}
       </ResultBar>

@@ -11,6 +11,12 @@ export function describeFrame(t, {frame, hasError}, {formatSize, units}) {
 
 function describeDetail(t, {evaluation, hints}, lengthFormat) {
   const {warnings, hasError, set} = evaluation;
+  if (hasError) {
+    return {
+      detail: t('warnings.frameTooSmall.detail'),
+      detailColor: 'errorOnInverse',
+    };
+  }
   if (warnings.length > 0) {
     // The outlier comes first: it names the reading to repeat.
     const findings = [
@@ -21,7 +27,7 @@ function describeDetail(t, {evaluation, hints}, lengthFormat) {
     ];
     return {
       detail: findings.map(finding => finding.title).join(' · '),
-      detailColor: hasError ? 'errorOnInverse' : 'warningOnInverse',
+      detailColor: 'warningOnInverse',
     };
   }
   if (hints.length > 0) {

@@ -47,6 +47,6 @@ export const useStyles = createThemedStyles(({colors, radii, spacing}) => ({
   guideCaption: {flexGrow: 1, minHeight: 64, paddingTop: spacing.xs},
   laserToggle: {borderTopWidth: 1, borderTopColor: colors.border},
 
-  nextOpeningButton: {marginHorizontal: spacing.lg},
+  resultActions: {marginHorizontal: spacing.lg},
   resultDetails: {gap: spacing.sm},
 }));

@@ -1,23 +1,19 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {useWindowDimensions} from 'react-native';
 import {BottomBar} from 'common/BottomBar/BottomBar';
 import {Button} from 'common/Button/Button';
 import {showErrorToast} from 'common/Toast/showToast';
 import {isReadOnly} from 'domain/statusTransitions';
+import {useIsNarrow} from 'hooks/useIsNarrow';
 import {ROUTES} from 'navigation/routes';
 import {assertOpeningCapacity} from 'store/openings/commands';
 import {useStyles} from './styles';
-
-// In points at normal text size. Below it, the labels need the icons' room.
-const MIN_WIDTH_FOR_ICONS = 310;
 
 export function ActionBar({project, openingCount, onExport, onReopen}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
-  const {width, fontScale} = useWindowDimensions();
-  const hasIcons = width / fontScale >= MIN_WIDTH_FOR_ICONS;
+  const hasIcons = !useIsNarrow();
 
   // The editor stores nothing until its first reading, too late to refuse.
   function addOpening() {

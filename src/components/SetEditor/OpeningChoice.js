@@ -19,6 +19,8 @@ export function OpeningChoice({
   const {field} = useController({control, name: 'openingId'});
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const opening = openings.find(({id}) => id === field.value);
+  const label =
+    opening?.label ?? t('setEditor.newOpeningValue', {label: newOpening.label});
 
   function handleChoice(openingId) {
     setIsSheetVisible(false);
@@ -30,15 +32,11 @@ export function OpeningChoice({
       <ListGroup>
         <ListRow
           icon="grid-2x2"
-          title={t('setEditor.opening')}
+          title={t('setEditor.opening', {label})}
           detail={
             opening
               ? describeOpening(t, opening)
               : t('setEditor.newOpeningDetail')
-          }
-          value={
-            opening?.label ??
-            t('setEditor.newOpeningValue', {label: newOpening.label})
           }
           onPress={isReadOnly ? undefined : () => setIsSheetVisible(true)}
         />

@@ -1,5 +1,5 @@
 import {zodResolver} from '@hookform/resolvers/zod';
-import {useRef, useState} from 'react';
+import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import {useForm, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -64,6 +64,17 @@ export function SetForm({project, openings, initialOpeningId}) {
     storedSet,
   });
 
+  const showDetails = () =>
+    scrollViewRef.current.scrollToView(detailsRef.current);
+
+  // Without an opening to start from, the keypad would cover that choice.
+  const focusInitialField = useEffectEvent(() => {
+    if (isLaserMode && initialOpeningId && !storedSet && !isReadOnly) {
+      controller.focusField('width');
+    }
+  });
+  useEffect(() => focusInitialField(), []);
+
   const opening = findOpening(openingId);
   const newOpening = createNewOpening(openings, elements);
   const frame = opening?.evaluation.frame ?? null;
@@ -91,9 +102,7 @@ export function SetForm({project, openings, initialOpeningId}) {
             label: (opening ?? newOpening).label,
           })}
           titleHint={t('setEditor.editDetailsHint')}
-          onTitlePress={() =>
-            scrollViewRef.current.scrollToView(detailsRef.current)
-          }>
+          onTitlePress={isReadOnly ? undefined : showDetails}>
           {!isReadOnly && (
             <Button
               isCompact

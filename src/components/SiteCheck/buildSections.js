@@ -1,17 +1,27 @@
 import {findProjectHints} from 'domain/findHints';
 
+// Nearly every opening can have these, and they would bury a wrong reading.
+const ROUTINE_HINT_CODES = ['noPhoto', 'noDiagonals'];
+
+const isRoutine = ({findings}) =>
+  findings.every(({code}) => ROUTINE_HINT_CODES.includes(code));
+
 function buildSection(key, openings, findingsPerOpening) {
-  const data = openings
+  const items = openings
     .map((opening, index) => ({
       key: opening.id,
       opening,
       findings: findingsPerOpening[index],
     }))
     .filter(({findings}) => findings.length > 0);
-  const findingCount = data.reduce(
+  const findingCount = items.reduce(
     (sum, item) => sum + item.findings.length,
     0,
   );
+  const data = [
+    ...items.filter(item => !isRoutine(item)),
+    ...items.filter(isRoutine),
+  ];
   return {key, data, findingCount};
 }
 

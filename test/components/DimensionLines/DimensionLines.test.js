@@ -15,9 +15,6 @@ import {
 import {renderRoute} from '../../support/renderApp';
 import {enterText, pressControl} from '../../support/userActions';
 
-// The toast animates on a timer, outside act().
-jest.useFakeTimers();
-
 // Shows the photo at 400 × 300, inside margins of 16 and 12.
 const CANVAS = {width: 432, height: 324};
 const WIDTH_LINE = {

@@ -22,6 +22,19 @@ test('lists warnings before hints', async () => {
   expect(getFindingTitles()).toEqual(['W2: Out of square', 'W1: No photo']);
 });
 
+test('a hint about a reading comes before the routine hints', async () => {
+  await renderSiteCheck([
+    SQUARE_OPENING,
+    {...SQUARE_OPENING, diag1: 2400, diag2: 2400, photos},
+  ]);
+
+  expect(getFindingTitles().map(title => title.split(':')[0])).toEqual([
+    'W2',
+    'W2',
+    'W1',
+  ]);
+});
+
 test('a hint opens the field that it names', async () => {
   const {navigation, openingIds} = await renderSiteCheck([
     {...SQUARE_OPENING, wMid: 1020},
