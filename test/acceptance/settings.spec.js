@@ -77,3 +77,34 @@ test('the rail returns from Settings to the project list', async ({
   await expect(page.getByText('No projects yet')).toBeVisible();
   await expect(page.getByRole('tab', {selected: true})).toHaveText('Projects');
 });
+
+test('the language switches without a restart, also on covered screens', async ({
+  app,
+  page,
+}) => {
+  await app.tap('Settings');
+  await page.getByRole('button', {name: /^Language/}).click();
+
+  await app.tap('Deutsch');
+
+  await expect(
+    page.getByRole('heading', {name: 'Einstellungen'}),
+  ).toBeVisible();
+  await app.tap('Zurück');
+  await expect(page.getByText('Noch keine Projekte')).toBeVisible();
+});
+
+test('rotating the editor keeps a half-typed reading', async ({app, page}) => {
+  await app.seed({projects: [PROJECT]});
+  await app.tap('Flat 4B');
+  await app.tap('Add opening');
+  const widthTop = page.getByRole('textbox', {name: 'Width top'});
+  await expect(widthTop).toBeFocused();
+  await page.keyboard.type('12');
+
+  await page.setViewportSize({width: 1180, height: 820});
+  await expect(page.getByRole('tab', {name: 'Projects'})).toBeVisible();
+  await app.fireReadings('34');
+
+  await expect(widthTop).toHaveAttribute('placeholder', '1234');
+});

@@ -17,10 +17,32 @@ const TEXT_FILE = {
   mimeType: 'text/plain',
   buffer: Buffer.from('Neither a PDF nor an image'),
 };
+const PHOTO_FILE = {
+  name: 'Window.jpg',
+  mimeType: 'image/jpeg',
+  buffer: Buffer.from('Never decoded: the resizer stalls'),
+};
 const PDF_FILE = {
   name: 'Quote.pdf',
   mimeType: 'application/pdf',
   buffer: Buffer.from('%PDF-1.4'),
+};
+
+const CLOSED_SHOPFRONT = {
+  name: 'Showroom',
+  status: 'closed',
+  openings: [
+    {
+      wTop: 9640,
+      wMid: 9640,
+      hLeft: 2460,
+      hRight: 2460,
+      windowSet: {
+        name: 'Facade',
+        elements: Array(20).fill({width: 480, height: 2400}),
+      },
+    },
+  ],
 };
 
 const openSampleFlat = [callDriver('loadSampleProjects'), tapRow('Flat 4B')];
@@ -52,12 +74,14 @@ export const openingEditor = {
   ],
   'End of the form': [scrollTo('attachments.title')],
   'Copied readings': [tap('opening.duplicate')],
+  'Details before measuring': [tap('opening.nextOpening'), tapRow('W6')],
   'Pending centimetres': [
     callDriver('restartApp'),
     tapRow('School annex'),
     tap('projectDetail.addOpening'),
     ...['1', '2', '0'].map(tapText),
   ],
+  'Read as millimetres': [fireReadings('120')],
   'Read-only opening': [
     callDriver('restartApp'),
     tapRow('Bakery shopfront'),
@@ -76,6 +100,7 @@ export const setEditor = {
   ],
   'Set not saved': [callDriver('setDiskFull', true), tap('common.save')],
   'Set in its opening': [
+    callDriver('setDiskFull', false),
     callDriver('restartApp'),
     tapRow('Flat 4B'),
     tapRow('B1'),
@@ -83,6 +108,12 @@ export const setEditor = {
   ],
   'Set details': [tapRow('Balcony unit'), scrollTo('setEditor.name')],
   'Delete set': [tap('setEditor.deleteSet')],
+  'Twenty elements, read-only': [
+    callDriver('seed', {projects: [CLOSED_SHOPFRONT]}),
+    tapRow('Showroom'),
+    tapRow('W1'),
+    tapRow('Facade'),
+  ],
 };
 
 export const photos = {
@@ -109,8 +140,15 @@ export const photos = {
     breakService('documentPicker', 'copyToCache', 'stall'),
     chooseFile('attachments.add', PDF_FILE),
   ],
-  'Missing files': [
+  'Adding a photo': [
     restoreService(),
+    callDriver('restartApp'),
+    tapRow('Flat 4B'),
+    tapRow('W1'),
+    breakService('imageResizer', 'resizeImage', 'stall'),
+    chooseFile('photos.pickName', PHOTO_FILE),
+  ],
+  'Missing files': [
     removeStoredFiles,
     goBack(),
     tapRow('W1'),

@@ -23,11 +23,27 @@ const LONG_PROJECT = {
   ],
 };
 
+const COMPLETE_PROJECT = {
+  name: 'Garden room',
+  openings: [
+    {
+      wTop: 900,
+      wMid: 900,
+      hLeft: 1200,
+      hRight: 1200,
+      diag1: 1500,
+      diag2: 1500,
+      photos: [{}],
+    },
+  ],
+};
+
 export const projectList = {
   'Long name': [callDriver('seed', {projects: [LONG_PROJECT]})],
   'No status match': [tap('statuses.closed')],
   'No search match': [tap('projectList.all'), fill('projectList.search', 'zz')],
   'Long name, detail': [tap('projectList.clearSearch'), tapRow('Harbourside')],
+  'No frame fits': [tapRow('Stairwell')],
   'Swiped card': [callDriver('loadSampleProjects'), swipeFirstCard()],
   'Project menu': [callDriver('restartApp'), tapFirst('common.moreActions')],
   'Delete project': [tap('projectDeletion.action')],
@@ -75,14 +91,21 @@ export const projectDetail = {
     tap('projectDetail.activateFirst.confirm'),
     tap('statuses.closed'),
   ],
-  'Opening actions': [tap('common.cancel'), tapFirst('openingRow.actions')],
+  'No return to Draft': [tap('common.cancel'), tap('statuses.draft')],
+  'Opening actions': [tap('common.ok'), tapFirst('openingRow.actions')],
   'Delete opening': [tap('common.delete')],
   Duplicated: [
     tap('common.cancel'),
     tapFirst('openingRow.actions'),
     tap('openingRow.duplicate'),
+    scrollTo('projectDetail.addSet'),
     scrollTo('projectDetail.details'),
   ],
   Centimetres: [callDriver('restartApp'), tapRow('School annex')],
   Closed: [goBack(), tapRow('Bakery shopfront')],
+  'All clear': [
+    callDriver('seed', {projects: [COMPLETE_PROJECT]}),
+    tapRow('Garden room'),
+    tap('projectDetail.warnings.none'),
+  ],
 };

@@ -20,8 +20,14 @@ const setSyncConditions = conditions =>
     conditions,
   );
 
-const runOnRemoteDevice = methodName =>
-  runInApp(({remoteDevice}, name) => remoteDevice[name](), methodName);
+const runOnRemoteDevice = (methodName, argument) =>
+  runInApp(
+    ({remoteDevice}, [name, value]) => remoteDevice[name](value),
+    [methodName, argument],
+  );
+
+// The photo's record arrives, and its file never does.
+const addLatePhoto = runOnRemoteDevice('addPhoto', {width: 1024, height: 768});
 
 const breakRendering = runInApp(({services}) => {
   services.keepAwake.setKeepAwake = () => {
@@ -78,6 +84,12 @@ export const settings = {
     fill('companyProfile.companyName', 'Severn Glazing Ltd'),
     fill('companyProfile.surveyorName', 'Alex Morgan'),
   ],
+  'Licence text': [
+    callDriver('restartApp'),
+    tap('settings.title'),
+    tap('licences.title'),
+    tapRow('Poppins'),
+  ],
 };
 
 export const startup = {
@@ -114,7 +126,10 @@ export const sync = {
     scrollTo('settings.sections.data'),
     waitForText('sync.states.upToDate', {date: ''}),
   ],
-  Offline: [setSyncConditions({unavailableReason: 'offline'})],
+  Offline: [
+    setSyncConditions({unavailableReason: 'offline'}),
+    waitForText('sync.reasons.offline'),
+  ],
   'Skipped items': [
     setSyncConditions({unavailableReason: null}),
     runOnRemoteDevice('injectUnreadableRecords'),
@@ -124,21 +139,38 @@ export const sync = {
     goBack(),
     tapRow('Flat 4B'),
     runOnRemoteDevice('injectReadingConflict'),
-    runOnRemoteDevice('injectSetConflict'),
     waitForText('sync.conflicts.cause'),
   ],
-  'Conflict in an export': [tap('projectDetail.export')],
+  'Sizes to compare': [tap('sync.conflicts.cause')],
+  'Conflict in an export': [goBack(), tap('projectDetail.export')],
   'Conflict in an opening': [goBack(), tapRow('W1')],
   'Compare readings': [tap('sync.conflicts.readingsNotice')],
   'Compare sets': [
     tap('sync.conflicts.keepReadings'),
+    runOnRemoteDevice('injectSetConflict'),
     tap('sync.conflicts.setNotice'),
   ],
-  'Storage full': [goBack(3), setSyncConditions({isStorageFull: true})],
+  'Photo downloading': [
+    goBack(),
+    addLatePhoto,
+    scrollTo('photos.title'),
+    waitForText('fileStates.downloading.short'),
+  ],
+  'Deleted elsewhere': [
+    runOnRemoteDevice('deleteProject', {isOpeningSeen: false}),
+    waitForText('opening.notFound'),
+  ],
+  Recovered: [goBack(2), tapRow('Flat 4B')],
+  'Storage full': [
+    goBack(),
+    setSyncConditions({isStorageFull: true}),
+    waitForText('sync.toasts.storageFull'),
+  ],
   'Account changed': [
     tap('settings.title'),
     scrollTo('settings.sections.data'),
     runInApp(({services}) => services.syncStore.switchAccount()),
     waitForText('sync.states.accountChanged'),
   ],
+  'Upload to the new account?': [tap('sync.account.action')],
 };
