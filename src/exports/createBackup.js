@@ -1,6 +1,6 @@
 import {listProjects} from 'store/projects/queries';
 import {writeJson} from './data/writeJson';
-import {createBaseName, createSafeSegment} from './fileNames';
+import {createBackupDirectoryName, createBaseName} from './fileNames';
 import {FORMATS} from './formats';
 import {createJobStage, mapWithProgress} from './job/createJob';
 import {runExportJob} from './job/runExportJob';
@@ -15,11 +15,11 @@ const SNAPSHOT_PROGRESS = 0.2;
 async function prepareProject(store, job, projectId, index) {
   const snapshot = await buildSnapshot(store, projectId);
   const {name: projectName} = snapshot.project;
-  // The number keeps projects with the same name apart.
-  const number = String(index + 1).padStart(3, '0');
-  const directory = `${number}-${createSafeSegment(projectName)}`;
-  const path = `${job.temporaryDirectory}/${number}.json`;
-  await writeJson({snapshot, path, job});
+  const directory = createBackupDirectoryName(projectName, index);
+  const path = `${job.temporaryDirectory}/${index}.json`;
+  // A backup holds no logo, so its JSON must not name that entry.
+  const company = {...snapshot.company, logo: null};
+  await writeJson({snapshot: {...snapshot, company}, path, job});
   const entries = [
     await createZipEntry(job.services.fileSystem, 'project.json', path),
     ...listFileEntries(snapshot),

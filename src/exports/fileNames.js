@@ -43,6 +43,11 @@ export function createBaseName(name, time) {
   return `${createSafeSegment(name)} ${date.getFullYear()}-${month}-${day} ${hours}${minutes}`;
 }
 
+/** Returns, for example, "001-Flat 4B". The number makes the name unique. */
+export function createBackupDirectoryName(projectName, projectIndex) {
+  return `${padNumber(projectIndex + 1, 3)}-${createSafeSegment(projectName)}`;
+}
+
 export function getExtension(path) {
   return path.slice(path.lastIndexOf('.') + 1);
 }

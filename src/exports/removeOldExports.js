@@ -1,3 +1,4 @@
+import {removeTemporaryPath} from 'store/files/removeTemporaryPath';
 import {getExportDirectory, parseJobStartTime} from './job/exportDirectory';
 
 // The receiving app may read a shared file late, for example from an outbox.
@@ -15,7 +16,7 @@ export async function removeOldExports({fileSystem, clock}) {
     const ageMs = clock.getTime() - parseJobStartTime(name);
     const isRecent = Math.abs(ageMs) < RETENTION_MS;
     if (!isRecent) {
-      await fileSystem.removePath(path);
+      await removeTemporaryPath(fileSystem, path);
     }
   }
 }

@@ -2,6 +2,7 @@ import {LIMITS} from 'domain/limits';
 import {createBackup} from 'exports/createBackup';
 import {resolvePath} from 'store/files/paths';
 import {getProject} from 'store/projects/queries';
+import {saveLogo} from '../faults/support/createSurvey';
 import {
   PROJECT,
   createBackupBytes,
@@ -21,6 +22,16 @@ test('projects with the same name get separate directories', async () => {
     '001-A-B/project.json',
     '002-A-B/project.json',
   ]);
+});
+
+test('the JSON names no logo entry, because a backup holds none', async () => {
+  const device = await createDevice([{name: 'A'}]);
+  await saveLogo(device.store, device.services);
+
+  const files = await unpackZip(await createBackupBytes(device));
+
+  const {company} = JSON.parse(files['001-A/project.json']);
+  expect(company.logoEntryName).toBeNull();
 });
 
 test('only the ZIP remains in the cache', async () => {
