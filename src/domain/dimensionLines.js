@@ -54,7 +54,7 @@ export function createDefaultLine(lineCount) {
   return createLine({x: 20, y}, {x: 80, y}, {width: 100, height: 100});
 }
 
-/** A shorter line comes from a slipped tap, and its ends cannot be told apart. */
+/** A shorter line comes from an accidental drag, and its two touch targets overlap. */
 export function isLongEnough(line, size) {
   const {start, end} = getEnds(line, size);
   return getDistance(start, end) >= MIN_LINE_LENGTH;

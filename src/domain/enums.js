@@ -6,3 +6,9 @@ export const ELEMENT_KINDS = ['fixed', 'sash', 'door'];
 export const OPERATIONS = ['turn', 'tilt', 'tiltTurn', 'sliding', 'fixed'];
 export const HINGE_SIDES = ['left', 'right'];
 export const DIRECTIONS = ['inward', 'outward'];
+export const ATTACHMENT_MIME_PATTERN =
+  /^(application\/pdf|image\/[\w.+-]{1,64})$/;
+
+export function isDoorType(openingType) {
+  return openingType === 'door' || openingType === 'balconyDoor';
+}

@@ -1,4 +1,5 @@
 import {hasMixedHeights} from './checkWindowSet';
+import {isDoorType} from './enums';
 import {
   DIAGONAL_FIELDS,
   HEIGHT_FIELDS,
@@ -11,8 +12,6 @@ const DIAGONAL_TOLERANCE_RATIO = 0.02;
 const MIN_USUAL_SIZE_MM = 200;
 const MAX_USUAL_SIZE_MM = 5000;
 const MAX_SET_SPARE_MM = 20;
-
-const isDoor = ({type}) => type === 'door' || type === 'balconyDoor';
 
 function findOutlier(opening, fields) {
   if (getEnteredFields(opening, fields).length < fields.length) {
@@ -44,17 +43,17 @@ function findDiagonalHints(opening, {width, height}) {
   if (width === null || height === null) {
     return [];
   }
-  const expected = Math.hypot(width, height);
+  const expectedMm = Math.hypot(width, height);
   return getEnteredFields(opening, DIAGONAL_FIELDS)
     .filter(
       field =>
-        Math.abs(opening[field] - expected) >
-        expected * DIAGONAL_TOLERANCE_RATIO,
+        Math.abs(opening[field] - expectedMm) >
+        expectedMm * DIAGONAL_TOLERANCE_RATIO,
     )
     .map(field => ({
       code: 'diagonalMismatch',
       fields: [field],
-      expectedMm: Math.round(expected),
+      expectedMm: Math.round(expectedMm),
     }));
 }
 
@@ -73,7 +72,7 @@ function findUnusualSizeHints(opening) {
 }
 
 function findWideDoorHints(opening, {width, height}) {
-  return isDoor(opening) && height !== null && width > height
+  return isDoorType(opening.type) && height !== null && width > height
     ? [{code: 'wideDoor', fields: getEnteredFields(opening, WIDTH_FIELDS)}]
     : [];
 }
@@ -89,7 +88,8 @@ function findSillHints(opening, windowSet, {gapBottom}) {
   const elements = windowSet?.elements ?? [];
   // An offset is comparable with the sill height only if the set is on the floor.
   const isOnFloor =
-    isDoor(opening) || elements.some(element => element.kind === 'door');
+    isDoorType(opening.type) ||
+    elements.some(element => element.kind === 'door');
   if (!isOnFloor || opening.sillHeight === null) {
     return [];
   }

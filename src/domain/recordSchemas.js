@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {STATUSES} from './enums';
+import {ATTACHMENT_MIME_PATTERN, STATUSES} from './enums';
 import {LIMITS} from './limits';
 import {
   createElementList,
@@ -59,7 +59,7 @@ export const RECORD_SCHEMAS = {
     id,
     openingId: id,
     filePath: createFilePath('attachments'),
-    mime: z.string().regex(/^(application\/pdf|image\/[\w.+-]{1,64})$/),
+    mime: z.string().regex(ATTACHMENT_MIME_PATTERN),
     name: z.string().min(1).max(LIMITS.shortTextLength),
     size: z.int().nonnegative().max(LIMITS.attachmentBytes),
     createdAt: timestamp,

@@ -131,7 +131,7 @@ export const settingsSchema = companyProfileSchema.extend({
   logoPath: z.string().nullable(),
 });
 
-/** Returns the parsed `values`, or throws an AppError for the first fault. */
+/** Returns the parsed `values`, or throws an AppError for the first invalid field. */
 export function parseValues(schema, values) {
   const {data, error} = schema.safeParse(values);
   if (error) {

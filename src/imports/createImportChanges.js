@@ -11,7 +11,7 @@ function makeTimesIncreasing(records) {
 
 function createOpeningChanges(opening, sortIndex, projectId) {
   const {readings, windowSet, photos, attachments, ...fields} = opening;
-  const saveChild = type => record =>
+  const createChildSave = (type, record) =>
     createSave(type, {...record, openingId: opening.id}, projectId);
   return [
     createSave(
@@ -19,9 +19,13 @@ function createOpeningChanges(opening, sortIndex, projectId) {
       {...fields, ...readings, projectId, sortIndex},
       projectId,
     ),
-    ...(windowSet ? [windowSet] : []).map(saveChild('windowSet')),
-    ...makeTimesIncreasing(photos).map(saveChild('photo')),
-    ...makeTimesIncreasing(attachments).map(saveChild('attachment')),
+    ...(windowSet ? [createChildSave('windowSet', windowSet)] : []),
+    ...makeTimesIncreasing(photos).map(photo =>
+      createChildSave('photo', photo),
+    ),
+    ...makeTimesIncreasing(attachments).map(attachment =>
+      createChildSave('attachment', attachment),
+    ),
   ];
 }
 

@@ -1,4 +1,5 @@
 import {LIMITS} from 'domain/limits';
+import {truncateToLength} from 'domain/truncateToLength';
 import {i18n} from 'localization/i18n';
 import {addFiles} from 'store/files/addFiles';
 import {getIdUsage} from 'store/records/getIdUsage';
@@ -17,10 +18,7 @@ import {listRecordIds, replaceRecordIds} from './recordIds';
 function createCopyName(name) {
   const formatName = stem => i18n.t('importSheet.copyName', {name: stem});
   const maxStemLength = LIMITS.projectNameLength - formatName('').length;
-  // The cut must not leave half of a surrogate pair.
-  return formatName(
-    name.slice(0, maxStemLength).replace(/[\uD800-\uDBFF]$/, ''),
-  );
+  return formatName(truncateToLength(name, maxStemLength));
 }
 
 function createCopy(store, contents) {

@@ -1,4 +1,5 @@
 import {LIMITS} from 'domain/limits';
+import {truncateToLength} from 'domain/truncateToLength';
 import {isCancellation} from 'exports/job/cancellation';
 import {mapWithProgress} from 'exports/job/createJob';
 import {getIdUsage} from 'store/records/getIdUsage';
@@ -31,7 +32,7 @@ async function summarizeProject(store, source, contents) {
 function getUnvalidatedName(json, source) {
   const name = json?.project?.name;
   return typeof name === 'string' && name.trim()
-    ? name.slice(0, LIMITS.projectNameLength)
+    ? truncateToLength(name, LIMITS.projectNameLength)
     : source.jsonEntry.name;
 }
 

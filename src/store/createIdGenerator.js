@@ -1,4 +1,4 @@
-import {NIL, v5 as createNameBasedUuid} from 'uuid';
+import {createNameBasedId} from 'domain/createNameBasedId';
 
 /**
  * Resolves to a synchronous UUID generator. Hermes has no `crypto`, so the
@@ -9,6 +9,6 @@ export async function createIdGenerator(database) {
   let idCount = 0;
   return function createId() {
     idCount += 1;
-    return createNameBasedUuid(`${seed}/${idCount}`, NIL);
+    return createNameBasedId(`${seed}/${idCount}`);
   };
 }

@@ -12,7 +12,7 @@ import {mergeTombstone} from './mergeTombstone';
 // Small, because an edit waits for the transaction that is in progress.
 const BATCH_SIZE = 50;
 
-const isRecordFault = error =>
+const isInvalidRecordError = error =>
   error.code === 'invalidRecord' || /constraint failed/.test(error.message);
 
 /** Commits `records`. One that contradicts the stored data is skipped alone. */
@@ -20,7 +20,7 @@ async function applyRecords(store, records, getChangeSet) {
   try {
     await store.writeChanges(() => getChangeSet(records));
   } catch (error) {
-    if (!isRecordFault(error)) {
+    if (!isInvalidRecordError(error)) {
       throw error;
     }
     if (records.length === 1) {

@@ -1,4 +1,4 @@
-import {NIL, v5 as createNameBasedUuid} from 'uuid';
+import {createNameBasedId} from 'domain/createNameBasedId';
 import {RECORD_TYPES} from 'store/records/recordTypes';
 import {markPending} from './versionOrder';
 
@@ -26,8 +26,8 @@ function copyData({type, data}, keys, mapId) {
   return copy;
 }
 
-// Device ids are mapped too. Otherwise a device's edit of the copy would pass
-// for a descendant of its own earlier edit of the original.
+// Device ids are mapped too. Otherwise a device's edit of the copy would count
+// as a descendant of its own earlier edit of the original.
 function copyVersion(version, mapId) {
   const basedOn = Object.entries(version.basedOn).map(([deviceId, time]) => [
     mapId(deviceId),
@@ -48,7 +48,7 @@ function copyVersion(version, mapId) {
 export function copyRecords(records) {
   const [root] = records;
   const mapId = id =>
-    createNameBasedUuid(`${root.id}/${root.version.generation}/${id}`, NIL);
+    createNameBasedId(`${root.id}/${root.version.generation}/${id}`);
   const isProject = root.type === 'project';
   const isContainer = isProject || root.type === 'opening';
 

@@ -1,4 +1,4 @@
-import {NIL, v5 as createNameBasedUuid} from 'uuid';
+import {createNameBasedId} from 'domain/createNameBasedId';
 import {hasSameElementSizes, listLostFields} from 'domain/lostReadings';
 import {pickReadings} from 'domain/readingFields';
 import {parseValues, windowSetSchema} from 'domain/schemas';
@@ -25,7 +25,7 @@ function getLostValues(winner, {type, data}) {
 function createConflict(loser, values) {
   const {updatedAt, deviceId} = loser.version;
   const name = `${getRecordKey(loser)}/${updatedAt}/${deviceId}`;
-  const id = createNameBasedUuid(name, NIL);
+  const id = createNameBasedId(name);
   return markPending({
     ...createSave(
       'conflict',

@@ -31,13 +31,13 @@ async function downloadFile(store, syncStore, file) {
   const {fileSystem} = store;
   const temporaryPath = `${fileSystem.cacheDirectory}/sync-download-${store.createId()}`;
   try {
-    const hasArrived =
+    const isDownloaded =
       (await fileSystem.hasPath(resolvePath(fileSystem, file.path))) ||
       (await syncStore.downloadFile(file, temporaryPath));
-    if (hasArrived) {
+    if (isDownloaded) {
       await finishDownload(store, file.path, temporaryPath);
     }
-    return hasArrived;
+    return isDownloaded;
   } finally {
     await removeTemporaryPath(fileSystem, temporaryPath);
   }
@@ -52,7 +52,10 @@ export async function downloadFiles(store, syncStore) {
   let missingCount = 0;
   for (const file of await listPendingDownloads(store)) {
     try {
-      missingCount += (await downloadFile(store, syncStore, file)) ? 0 : 1;
+      const isDownloaded = await downloadFile(store, syncStore, file);
+      if (!isDownloaded) {
+        missingCount += 1;
+      }
     } catch (error) {
       errors.push(error);
     }

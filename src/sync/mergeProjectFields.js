@@ -1,4 +1,4 @@
-import {NIL, v5 as createNameBasedUuid} from 'uuid';
+import {createNameBasedId} from 'domain/createNameBasedId';
 import {SIZE_RULE_FIELDS} from 'domain/sizeRules';
 import {markPending} from './versionOrder';
 
@@ -32,7 +32,7 @@ function createMergedVersion(winner, loser) {
   return {
     generation: winner.generation,
     updatedAt: winner.updatedAt + 1,
-    deviceId: createNameBasedUuid(stamps.join('/'), NIL),
+    deviceId: createNameBasedId(stamps.join('/')),
     basedOn,
   };
 }
@@ -42,22 +42,20 @@ function createMergedVersion(winner, loser) {
  * groups of fields that `loser` edited later, if there are any.
  */
 export function mergeProjectFields(pairs) {
-  return pairs
-    .filter(
-      ({winner, loser}) =>
-        winner.type === 'project' &&
-        winner.version.generation === loser.version.generation,
-    )
-    .flatMap(({winner, loser}) => {
-      const fields = listLaterFields(loser.data, winner.data);
-      if (fields.length === 0) {
-        return [];
-      }
-      const values = fields.map(field => [field, loser.data[field]]);
-      return markPending({
-        ...winner,
-        data: {...winner.data, ...Object.fromEntries(values)},
-        version: createMergedVersion(winner.version, loser.version),
-      });
-    });
+  const projectPairs = pairs.filter(
+    ({winner, loser}) =>
+      winner.type === 'project' &&
+      winner.version.generation === loser.version.generation,
+  );
+  const changes = [];
+  for (const {winner, loser} of projectPairs) {
+    const fields = listLaterFields(loser.data, winner.data);
+    if (fields.length > 0) {
+      const entries = fields.map(field => [field, loser.data[field]]);
+      const data = {...winner.data, ...Object.fromEntries(entries)};
+      const version = createMergedVersion(winner.version, loser.version);
+      changes.push(markPending({...winner, data, version}));
+    }
+  }
+  return changes;
 }

@@ -18,13 +18,13 @@ function createFollowingTombstone(record) {
   return markPending({...record, version, data: null});
 }
 
-async function keepUnseenWork(store, tombstone, records) {
+async function recoverUnseenEdits(store, tombstone, records) {
   switch (tombstone.type) {
     case 'openingOrder':
     case 'conflict':
       return {};
     case 'windowSet':
-      // An opening holds one set, so there is no room for a copy.
+      // An opening holds one set, so it cannot take a copy.
       return {
         changes: await createConflicts(store, [
           {winner: tombstone, loser: records[0]},
@@ -35,7 +35,7 @@ async function keepUnseenWork(store, tombstone, records) {
   }
 }
 
-/** Deletes what `winners` leave of the subtree of `root`, and keeps unseen work. */
+/** Deletes what `winners` leave of the subtree of `root`, and recovers unseen edits. */
 async function deleteSubtree(store, root, winners) {
   const records = await loadRecords(
     store,
@@ -58,13 +58,13 @@ async function deleteSubtree(store, root, winners) {
   return mergeChangeSets([
     deletion,
     {changes: [markPending(root)]},
-    await keepUnseenWork(store, root, records),
+    await recoverUnseenEdits(store, root, records),
   ]);
 }
 
 /**
  * Returns the change set that applies `tombstone` and those of its descendants.
- * They travel as one record, so a project is never recovered half deleted.
+ * They are pushed as one record, so a partly deleted project is never recovered.
  */
 export async function mergeTombstone(store, {descendants, ...tombstone}) {
   const tombstones = [

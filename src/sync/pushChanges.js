@@ -28,19 +28,15 @@ async function loadPendingRecords(store) {
   const getRow = ancestor =>
     ancestor && ancestorRows.get(getRecordKey(ancestor));
 
-  // A tombstone travels with that of its outermost deleted ancestor.
-  const roots = rows
-    .filter(row => row.isDeleted)
-    .map(
-      row =>
-        listAncestors(row)
-          .map(getRow)
-          .find(ancestor => ancestor?.isDeleted) ?? row,
-    );
+  // A tombstone is pushed inside that of its outermost deleted ancestor.
+  const rootsByKey = new Map();
+  for (const row of rows.filter(({isDeleted}) => isDeleted)) {
+    const ancestors = listAncestors(row).map(getRow);
+    const root = ancestors.find(ancestor => ancestor?.isDeleted) ?? row;
+    rootsByKey.set(getRecordKey(root), root);
+  }
   const records = await loadRecords(store, rows);
-  for (const root of new Map(
-    roots.map(row => [getRecordKey(row), row]),
-  ).values()) {
+  for (const root of rootsByKey.values()) {
     records.push(await loadTombstone(store, root));
   }
   return records.map(record => ({

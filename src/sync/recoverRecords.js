@@ -8,8 +8,8 @@ import {copyRecords} from './copyRecords';
 import {mergeRecords} from './mergeRecords';
 import {hasSeen} from './versionOrder';
 
-/** Leaves out files that never arrived: the device that has them recovers them. */
-async function filterComplete(fileSystem, records) {
+/** Omits records whose files were never downloaded: a device that has them recovers them. */
+async function filterRecordsWithFiles(fileSystem, records) {
   const completeRecords = [];
   for (const record of records) {
     const results = await Promise.all(
@@ -34,7 +34,7 @@ async function copyFiles(store, original, copy) {
       // Scheduled for removal first, so that a crash leaves no orphaned file.
       const {sql, params} = createScheduleStatement([path]);
       await store.query(sql, params);
-      // Moved into position, so that a file at `destination` is always whole.
+      // Moved into position, so that a file at `destination` is always complete.
       await removeIfPresent(fileSystem, temporaryPath);
       await fileSystem.copyFile(
         resolvePath(fileSystem, sourcePaths[index]),
@@ -69,7 +69,7 @@ async function listMissingCopies(store, originals, records = originals) {
  * under new ids, and gives the copy files of its own.
  */
 export async function recoverRecords(store, records) {
-  const originals = await filterComplete(store.fileSystem, records);
+  const originals = await filterRecordsWithFiles(store.fileSystem, records);
   if (originals.length === 0) {
     return {};
   }

@@ -12,7 +12,7 @@ const NOTES = 'Łódź 🏠 & <1>';
 // Metro follows the package's `browser` field to this file.
 jest.mock('jszip', () => jest.requireActual('jszip/dist/jszip.min.js'));
 
-/** Loads and runs `action`'s modules afresh, without the globals that Hermes lacks. */
+/** Runs `action` with a new module registry, without the globals that Hermes lacks. */
 async function runWithoutGlobals(action) {
   const descriptors = Object.getOwnPropertyDescriptors(global);
   MISSING_GLOBALS.forEach(name => delete global[name]);

@@ -49,7 +49,7 @@ test('Keep both leaves the existing project as it is', async () => {
   expect(await readStoredProject(device, projectId)).toEqual(existingProject);
 });
 
-test('Keep both adds a copy that outlives the original', async () => {
+test('Keep both adds a copy that remains after the original is deleted', async () => {
   const serializeWithoutIds = ({openings}) =>
     JSON.stringify(openings).replace(UUID_PATTERN, 'id');
   const original = await readStoredProject(device, projectId);

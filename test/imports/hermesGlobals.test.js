@@ -28,7 +28,7 @@ const MISSING_GLOBALS = [
   'structuredClone',
 ];
 
-/** Loads and runs `action`'s modules afresh, with the globals that Hermes has. */
+/** Runs `action` with a new module registry, with the globals that Hermes has. */
 async function runAsOnHermes(action) {
   const descriptors = Object.getOwnPropertyDescriptors(global);
   MISSING_GLOBALS.forEach(name => delete global[name]);

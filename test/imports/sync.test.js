@@ -30,7 +30,7 @@ test('an imported project reaches another device with its files', async () => {
   expect(await readStoredProject(second, projectId)).toEqual(expectedProject);
 });
 
-test('a restore outlives the synced deletion of the project', async () => {
+test('a restore wins over the synced deletion of the project', async () => {
   await syncDevices(devices);
   await deleteProject(second.store, projectId);
   await syncDevices(devices);

@@ -16,7 +16,7 @@ export const SET_VALUES = {
   ],
 };
 
-/** Resolves a store with one project that has one opening. */
+/** Resolves to a store with one project that has one opening. */
 export async function createSurvey() {
   const {store, services} = await createTestStore();
   const projectId = await createProject(store, PROJECT_VALUES);

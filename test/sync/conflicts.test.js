@@ -97,7 +97,7 @@ describe('readings', () => {
     expect(await listOfferedWidths(third, openingId)).toEqual([]);
   });
 
-  test('an offer outlasts further edits of the opening', async () => {
+  test('a conflict persists after further edits of the opening', async () => {
     const {devices, first, second, openingId} = await createReadingConflict();
     await updateOpening(first.store, openingId, {hLeft: 1500});
     await updateOpening(first.store, openingId, {hRight: 1500});
@@ -105,7 +105,7 @@ describe('readings', () => {
     expect(await listOfferedWidths(second, openingId)).toEqual([1198]);
   });
 
-  test('a decision on one device settles the conflict on the other', async () => {
+  test('a decision on one device resolves the conflict on the other', async () => {
     const {devices, first, second, openingId, conflict} =
       await createReadingConflict();
     await resolveConflict(first.store, conflict);

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import {getFilePaths} from 'store/records/loadRecords';
 import {createDevices} from './support/createDevice';
-import {createLedger, listValues, STEPS} from './support/randomSteps';
+import {createValueTracker, listValues, STEPS} from './support/randomSteps';
 import {
   addOpening,
   addProject,
@@ -45,21 +45,21 @@ async function runScenario(steps) {
   await addOpening(devices[0], projectId);
   await syncUntilIdle(drive, devices);
 
-  const ledger = createLedger();
+  const tracker = createValueTracker();
   for (const {name, deviceIndex, choice} of steps) {
     const device = devices[deviceIndex];
     device.clock.advanceTime(choice % 3);
     const records = await listRecords(device);
-    await STEPS[name].run({device, records, choice, ledger});
+    await STEPS[name].run({device, records, choice, tracker});
   }
-  return {devices, ledger, results: await syncUntilIdle(drive, devices)};
+  return {devices, tracker, results: await syncUntilIdle(drive, devices)};
 }
 
 test('three devices end with identical data and lose no measurement unseen', async () => {
   const property = fc.asyncProperty(
     fc.array(stepArbitrary, {maxLength: 80, size: 'max'}),
     async steps => {
-      const {devices, ledger, results} = await runScenario(steps);
+      const {devices, tracker, results} = await runScenario(steps);
       const [first, ...others] = await Promise.all(devices.map(readContents));
       const keptValues = [
         ...first.records.flatMap(listValues),
@@ -72,7 +72,7 @@ test('three devices end with identical data and lose no measurement unseen', asy
         first.records.flatMap(getFilePaths).sort(),
       );
       expect(keptValues).toEqual(
-        expect.arrayContaining(ledger.listRequiredValues()),
+        expect.arrayContaining(tracker.listRequiredValues()),
       );
     },
   );

@@ -1,9 +1,9 @@
-import {listDownloadingPaths} from 'store/files/listDownloadingPaths';
 import {deleteOpening, updateOpening} from 'store/openings/commands';
 import {listOpenings} from 'store/openings/queries';
 import {deleteProject} from 'store/projects/commands';
 import {listProjects} from 'store/projects/queries';
 import {createDeletion} from 'store/records/changes';
+import {listDownloadingPaths} from 'store/sync/pendingDownloads';
 import {createDevice, syncDevices} from './support/createDevice';
 import {createSyncedSurvey} from './support/createSyncedSurvey';
 import {
@@ -90,7 +90,7 @@ describe('recovered copies', () => {
     expect(await listData(first, 'photo')).toMatchObject([{caption: 'Crack'}]);
   });
 
-  test('unseen work survives although the first recovered copy was deleted too', async () => {
+  test('an unseen edit is recovered although the first recovered copy was deleted too', async () => {
     const {devices, first, second, third, projectId, openingId} =
       await createSyncedSurvey(3);
     await deleteProject(first.store, projectId);
@@ -105,7 +105,7 @@ describe('recovered copies', () => {
     expect(await listWidths(first)).toEqual([1102, 1200]);
   });
 
-  test('a deleted recovered copy does not come back on a new device', async () => {
+  test('a deleted recovered copy is not re-created on a new device', async () => {
     const {drive, devices, first, second, projectId, openingId} =
       await createSyncedSurvey();
     await deleteProject(first.store, projectId);

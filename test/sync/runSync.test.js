@@ -153,7 +153,7 @@ describe('accounts', () => {
   });
 });
 
-test('a device that was restored from a backup does not pass for the original', async () => {
+test('a device that was restored from a backup does not reuse the device id of the original', async () => {
   const drive = createFakeCloudDrive();
   const first = await createDevice(drive);
   const openingId = await addOpening(first, await addProject(first), {

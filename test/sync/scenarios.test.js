@@ -3,8 +3,8 @@ import {updateOpening} from 'store/openings/commands';
 import {getOpening, listOpenings} from 'store/openings/queries';
 import {deleteProject} from 'store/projects/commands';
 import {listProjects} from 'store/projects/queries';
-import {listDownloadingPaths} from 'store/files/listDownloadingPaths';
 import {listOpeningConflicts} from 'store/sync/conflicts';
+import {listDownloadingPaths} from 'store/sync/pendingDownloads';
 import {createDevices, syncDevices} from './support/createDevice';
 import {createSyncedSurvey} from './support/createSyncedSurvey';
 import {
@@ -33,7 +33,7 @@ test('every record type and file reaches the other device unchanged', async () =
   expect(await readContents(second)).toEqual(expected);
 });
 
-test('a deleted project goes, with its files, from a device that was offline', async () => {
+test('a deleted project is removed, with its files, from a device that was offline', async () => {
   const survey = await createSyncedSurvey();
   const {devices, first, second} = survey;
   await addPhoto(first, survey);

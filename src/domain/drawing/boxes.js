@@ -1,3 +1,5 @@
+import {fitSize} from '../fitSize';
+
 export function clampValue(value, min, max) {
   return Math.min(Math.max(value, min), max);
 }
@@ -29,9 +31,7 @@ export function insetBox({x = 0, y = 0, width, height}, inset) {
 
 /** The largest box with the proportions of `size`, centred in `area`. */
 export function fitBox(size, area) {
-  const scale = Math.min(area.width / size.width, area.height / size.height);
-  const width = size.width * scale;
-  const height = size.height * scale;
+  const {width, height} = fitSize(size, area);
   return {
     x: area.x + (area.width - width) / 2,
     y: area.y + (area.height - height) / 2,

@@ -1,10 +1,9 @@
+import {DIAGONAL_FIELDS} from '../readingFields';
 import {fitBox, getEdges, getPoint, insetBox} from './boxes';
 import {layOutGuideOutline} from './guideOutline';
 import {buildHatching, buildLaserLine} from './guideParts';
 import {createDrawing, createLines, createPolygon, createRect} from './shapes';
 import {getTypicalSize} from './typicalSizes';
-
-const DIAGONAL_FIELDS = ['diag1', 'diag2'];
 
 function getMeasuringLines({widthSpan, heightSpan}) {
   const getWidthLine = y => [
@@ -38,14 +37,16 @@ function buildElevation({canvas, size, elements, focusedField, warnedFields}) {
     }
     return DIAGONAL_FIELDS.includes(field) ? 'diagonalLine' : 'measuringLine';
   };
-  const idleFields = Object.keys(lines).filter(field => field !== focusedField);
+  const unfocusedFields = Object.keys(lines).filter(
+    field => field !== focusedField,
+  );
   return [
     buildHatching([insetBox(outline.bounds, -wallWidth)]),
     createPolygon('hole', outline.points),
     ...['measuringLine', 'diagonalLine', 'warnedLine'].map(role =>
       createLines(
         role,
-        idleFields
+        unfocusedFields
           .filter(field => getRole(field) === role)
           .map(field => lines[field]),
       ),

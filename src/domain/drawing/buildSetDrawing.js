@@ -1,3 +1,4 @@
+import {getSetSize} from '../checkWindowSet';
 import {getEdges, insetBox} from './boxes';
 import {
   buildDimensionChain,
@@ -93,10 +94,7 @@ export function buildSetDrawing({
     area,
   });
   const setEdges = getEdges(setBox);
-  const setWidth = elements.reduce((sum, element) => sum + element.width, 0);
-  const setHeight = Math.max(
-    ...elements.map(element => element.bottomOffset + element.height),
-  );
+  const {width: setWidth, height: setHeight} = getSetSize(elements);
   const buildChain = (side, segments) =>
     buildDimensionChain({side, box: bounds, area, segments});
 

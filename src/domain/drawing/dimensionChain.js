@@ -71,9 +71,9 @@ export function buildDimensionChain({side, box, area, segments}) {
     segments.map(segment => segment.text),
     max - min,
   );
-  const labelled = fontSize >= MIN_FONT_SIZE ? segments : [];
+  const labelledSegments = fontSize >= MIN_FONT_SIZE ? segments : [];
   const centres = spreadLabels(
-    labelled.map(({start, end, text}) => ({
+    labelledSegments.map(({start, end, text}) => ({
       centre: (start + end) / 2,
       length: isAcross ? fontSize + 1 : getLabelLength(text, fontSize),
     })),
@@ -81,16 +81,19 @@ export function buildDimensionChain({side, box, area, segments}) {
     max,
   );
 
-  const stops = [segments[0].start, ...segments.map(segment => segment.end)];
-  const line = [toPoint(stops[0], 0), toPoint(stops[stops.length - 1], 0)];
-  const ticks = stops.map(stop => {
-    const [x, y] = toPoint(stop, 0);
+  const tickPositions = [
+    segments[0].start,
+    ...segments.map(segment => segment.end),
+  ];
+  const line = [toPoint(tickPositions[0], 0), toPoint(tickPositions.at(-1), 0)];
+  const ticks = tickPositions.map(position => {
+    const [x, y] = toPoint(position, 0);
     return [
       [x - TICK_RADIUS, y + TICK_RADIUS],
       [x + TICK_RADIUS, y - TICK_RADIUS],
     ];
   });
-  const leaders = labelled.flatMap(({start, end}, index) =>
+  const leaders = labelledSegments.flatMap(({start, end}, index) =>
     centres[index] < start || centres[index] > end
       ? [
           [
@@ -100,7 +103,7 @@ export function buildDimensionChain({side, box, area, segments}) {
         ]
       : [],
   );
-  const labels = labelled.map(({text, isSelected}, index) => {
+  const labels = labelledSegments.map(({text, isSelected}, index) => {
     const depth = isAcross ? estimateTextWidth(text, fontSize) : fontSize;
     const [x, y] = toPoint(centres[index], LABEL_DISTANCE + depth / 2);
     return createText(isSelected ? 'accentLabel' : 'label', text, {

@@ -1,3 +1,4 @@
+import {getSetSize} from '../checkWindowSet';
 import {fitBox} from './boxes';
 
 const PLACEHOLDER_SIZE = {width: 700, height: 1200};
@@ -16,10 +17,7 @@ export function layOutSet({elements, frameSize = null, area}) {
     height: element.height ?? frameSize?.height ?? PLACEHOLDER_SIZE.height,
     bottomOffset: element.bottomOffset ?? 0,
   }));
-  const setSize = {
-    width: sizes.reduce((sum, size) => sum + size.width, 0),
-    height: Math.max(...sizes.map(size => size.bottomOffset + size.height)),
-  };
+  const setSize = getSetSize(sizes);
   const totalSize = {
     width: Math.max(setSize.width, frameSize?.width ?? 0),
     height: Math.max(setSize.height, frameSize?.height ?? 0),

@@ -15,14 +15,14 @@ function buildSlidingArrow(pane) {
   const {centreX, top} = getEdges(pane);
   // Below the centre, which the frame's size label occupies.
   const y = top + pane.height * 0.72;
-  const reach = Math.min(pane.width * 0.32, 28);
-  const head = Math.min(reach * 0.45, pane.height * 0.2, 6);
+  const halfLength = Math.min(pane.width * 0.32, 28);
+  const headSize = Math.min(halfLength * 0.45, pane.height * 0.2, 6);
   const buildHalf = sign => {
-    const tip = [centreX + sign * reach, y];
-    const headX = tip[0] - sign * head;
+    const tip = [centreX + sign * halfLength, y];
+    const headX = tip[0] - sign * headSize;
     return [
       [[centreX, y], tip],
-      [[headX, y - head], tip, [headX, y + head]],
+      [[headX, y - headSize], tip, [headX, y + headSize]],
     ];
   };
   return createLines('symbol', [...buildHalf(-1), ...buildHalf(1)]);

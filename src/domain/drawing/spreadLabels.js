@@ -1,12 +1,12 @@
 function pushForward(labels, min, max) {
-  let usedUntil = min;
+  let previousEnd = min;
   let remainingLength = labels.reduce((sum, label) => sum + label.length, 0);
   return labels.map(({centre, length}) => {
     const start = Math.min(
-      Math.max(centre - length / 2, usedUntil),
+      Math.max(centre - length / 2, previousEnd),
       max - remainingLength,
     );
-    usedUntil = start + length;
+    previousEnd = start + length;
     remainingLength -= length;
     return start + length / 2;
   });

@@ -1,7 +1,7 @@
 import {AppError} from 'domain/AppError';
 
 const createCancellationError = () =>
-  new AppError('exportCancelled', 'The export job was cancelled');
+  new AppError('exportCancelled', 'The signal of the job was aborted');
 
 export const isCancellation = error => error?.code === 'exportCancelled';
 

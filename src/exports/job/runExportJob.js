@@ -1,8 +1,8 @@
 import {removeTemporaryPath} from 'store/files/removeTemporaryPath';
 import {throwIfAborted} from './cancellation';
+import {classifyError} from './classifyError';
 import {createJob} from './createJob';
 import {createJobDirectoryName, getExportDirectory} from './exportDirectory';
-import {classifyError} from './freeSpace';
 
 /**
  * Resolves to the result of `writeOutput(job)`, which writes into the new
@@ -20,7 +20,7 @@ export async function runExportJob(
   try {
     await fileSystem.makeDirectory(job.temporaryDirectory);
     const result = await writeOutput(job);
-    await fileSystem.removePath(job.temporaryDirectory);
+    await removeTemporaryPath(fileSystem, job.temporaryDirectory);
     throwIfAborted(signal);
     return result;
   } catch (error) {

@@ -1,8 +1,8 @@
 import {i18n} from 'localization/i18n';
-import {listDownloadingPaths} from 'store/files/listDownloadingPaths';
 import {getProjectContents} from 'store/projects/contents';
 import {requireRecord} from 'store/requireRecord';
 import {getSettings} from 'store/settings/queries';
+import {listDownloadingPaths} from 'store/sync/pendingDownloads';
 import {
   createAttachmentEntryName,
   createPhotoEntryName,

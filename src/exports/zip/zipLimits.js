@@ -1,6 +1,6 @@
 import {AppError} from 'domain/AppError';
 import {LIMITS} from 'domain/limits';
-import {assertFreeSpace} from '../job/freeSpace';
+import {assertFreeSpace} from 'store/files/assertFreeSpace';
 
 // Without ZIP64, the entry count is 16 bits, and 0xFFFF is reserved.
 const MAX_ENTRY_COUNT = 0xfffe;
@@ -37,5 +37,5 @@ export async function assertZipFits(fileSystem, entries) {
       {limit: MAX_ENTRY_COUNT},
     );
   }
-  await assertFreeSpace(fileSystem, zipBytes);
+  await assertFreeSpace(fileSystem, zipBytes, 'exportDiskFull');
 }

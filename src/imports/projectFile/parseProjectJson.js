@@ -1,5 +1,6 @@
 import {AppError} from 'domain/AppError';
 import {LIMITS} from 'domain/limits';
+import {truncateToLength} from 'domain/truncateToLength';
 import {listRecordIds} from '../recordIds';
 import {
   openingCountSchema,
@@ -36,7 +37,7 @@ function parseOrThrow(schema, value, label) {
 
 function getOpeningLabel(opening, index) {
   const label = typeof opening?.label === 'string' ? opening.label.trim() : '';
-  return label.slice(0, LIMITS.labelLength) || `#${index + 1}`;
+  return truncateToLength(label, LIMITS.labelLength) || `#${index + 1}`;
 }
 
 // Saving is an upsert, so the second of two records with one id would replace the first.
@@ -52,7 +53,7 @@ function assertUniqueIds(contents) {
   }
 }
 
-/** Resolves to the validated `{project, openings}`, or rejects for the first fault. */
+/** Resolves to the validated `{project, openings}`, or rejects for the first invalid value. */
 export async function parseProjectJson(job, json) {
   const {project, openings, exceedsLimits} = parseOrThrow(
     projectFileSchema,

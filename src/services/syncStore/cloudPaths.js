@@ -1,4 +1,4 @@
-import {NIL, v5 as createNameBasedUuid} from 'uuid';
+import {createNameBasedId} from 'domain/createNameBasedId';
 
 // A path is `<writerId>/<type>.<id>.<generation>.<suffix>`. The suffix of a
 // record is the hash of its text, so no file is ever written twice. iCloud's
@@ -9,7 +9,7 @@ const RECORD_SUFFIX_PATTERN = /^[\w-]+\.json$/;
 
 export const getEntryKey = ({type, id}) => `${type}.${id}`;
 
-export const getRecordSuffix = text => `${createNameBasedUuid(text, NIL)}.json`;
+export const getRecordSuffix = text => `${createNameBasedId(text)}.json`;
 
 export const getFileSuffix = relativePath => relativePath.replace('/', '.');
 

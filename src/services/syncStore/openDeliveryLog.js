@@ -16,7 +16,7 @@ async function readLines(fileSystem, path) {
     .slice(0, -1);
 }
 
-/** Returns the id and paths of the log at `cursor`. A lost log starts afresh. */
+/** Returns the id and paths of the log at `cursor`. A missing log gives an empty one with a new id. */
 function selectLog([storedId, ...storedPaths], cursor, isListed) {
   const [id, pathCount] = cursor?.split(':') ?? [];
   if (!cursor || id !== storedId || Number(pathCount) > storedPaths.length) {

@@ -1,5 +1,7 @@
 import {AppError} from 'domain/AppError';
+import {ATTACHMENT_MIME_PATTERN} from 'domain/enums';
 import {LIMITS} from 'domain/limits';
+import {truncateToLength} from 'domain/truncateToLength';
 
 const MIME_BY_EXTENSION = new Map([
   ['pdf', 'application/pdf'],
@@ -14,16 +16,12 @@ const MIME_BY_EXTENSION = new Map([
   ['tif', 'image/tiff'],
   ['bmp', 'image/bmp'],
 ]);
-const ACCEPTED_MIME = /^(application\/pdf|image\/[\w.+-]{1,64})$/;
 const GENERIC_MIME = 'application/octet-stream';
 
 function findExtension(mime) {
-  return [...MIME_BY_EXTENSION].find(entry => entry[1] === mime)?.[0];
-}
-
-/** Cuts `name` to the limit, without leaving half of a surrogate pair. */
-function truncateName(name) {
-  return name.slice(0, LIMITS.shortTextLength).replace(/[\uD800-\uDBFF]$/, '');
+  return [...MIME_BY_EXTENSION].find(
+    ([, knownMime]) => knownMime === mime,
+  )?.[0];
 }
 
 /**
@@ -38,14 +36,17 @@ export function identifyDocument({name, mimeType}) {
       : MIME_BY_EXTENSION.get(nameExtension);
   // The iOS viewer reads the type from the stored file's extension.
   const extension = findExtension(mime) ?? nameExtension;
-  if (!mime || !extension || !ACCEPTED_MIME.test(mime)) {
+  if (!mime || !extension || !ATTACHMENT_MIME_PATTERN.test(mime)) {
     throw new AppError(
       'attachmentTypeRefused',
       `name ${name} with mimeType ${mimeType} is neither a PDF nor an image`,
     );
   }
   return {
-    name: truncateName(name?.trim() || `attachment.${extension}`),
+    name: truncateToLength(
+      name?.trim() || `attachment.${extension}`,
+      LIMITS.shortTextLength,
+    ),
     mime,
     extension,
   };

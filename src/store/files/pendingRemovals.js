@@ -21,12 +21,13 @@ export function createUnscheduleStatement(paths) {
 /** Removes the scheduled files `paths`. Never rejects. */
 export async function removeScheduledFiles({database, fileSystem}, paths) {
   const removedPaths = [];
-  // A path whose removal fails stays scheduled, and start-up retries it.
   for (const path of paths) {
-    await removeIfPresent(fileSystem, resolvePath(fileSystem, path)).then(
-      () => removedPaths.push(path),
-      () => {},
-    );
+    try {
+      await removeIfPresent(fileSystem, resolvePath(fileSystem, path));
+      removedPaths.push(path);
+    } catch {
+      // The path stays scheduled, and the next start-up retries it.
+    }
   }
   if (removedPaths.length > 0) {
     await database

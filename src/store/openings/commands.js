@@ -9,7 +9,7 @@ import {createWindowSetCopy} from '../windowSets/createWindowSetCopy';
 import {getWindowSet} from '../windowSets/queries';
 import {getEditableOpening, listOpeningLabels} from './queries';
 
-const saveOpening = opening =>
+const createOpeningSave = opening =>
   createSave('opening', opening, opening.projectId);
 
 /** Throws if a project that has `openingCount` openings cannot take another. */
@@ -34,7 +34,7 @@ export async function createOpeningChange(store, {projectId, id, values}) {
   );
   assertOpeningCapacity(openingCount);
   const fields = parseValues(openingSchema, values);
-  return saveOpening({...fields, id, projectId, sortIndex});
+  return createOpeningSave({...fields, id, projectId, sortIndex});
 }
 
 /** Resolves to the new opening's id, which is `values.id` if that is given. */
@@ -51,7 +51,7 @@ export function updateOpening(store, openingId, values) {
   return store.writeChanges(async () => {
     const opening = await getEditableOpening(store, openingId);
     const fields = parseValues(openingSchema, {...opening, ...values});
-    return {changes: [saveOpening({...opening, ...fields})]};
+    return {changes: [createOpeningSave({...opening, ...fields})]};
   });
 }
 

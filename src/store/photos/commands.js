@@ -25,7 +25,7 @@ async function requireFreeSlots(store, openingId) {
   return limit - photoCount;
 }
 
-/** Resolves to how many more photos the opening takes, or throws why it takes none. */
+/** Resolves to the count of photos that can still be added. Throws if it is 0. */
 export async function requirePhotoCapacity(store, openingId) {
   await getEditableOpening(store, openingId);
   const freeSlotCount = await requireFreeSlots(store, openingId);

@@ -17,7 +17,10 @@ export async function loadRecords(store, rows) {
     const ids = rows
       .filter(row => row.type === type && !row.isDeleted)
       .map(row => row.id);
-    for (const data of ids.length > 0 ? await listRecords(store, ids) : []) {
+    if (ids.length === 0) {
+      continue;
+    }
+    for (const data of await listRecords(store, ids)) {
       const row = rowsByKey.get(getRecordKey({type, id: data[idField]}));
       records.push(createRecord(row, data));
     }

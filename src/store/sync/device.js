@@ -1,6 +1,6 @@
 /**
  * Gives the database a new device id if it was restored from a backup. Two
- * devices with one id would each take the other's edits for their own history.
+ * devices with one id would each count the other's edits as their own ancestry.
  */
 export function bindDeviceId(store, getInstallationId) {
   // Edits wait, so that none is stamped with the old id.

@@ -33,3 +33,9 @@ export async function isDownloadPending(store, path) {
   );
   return rows.length > 0;
 }
+
+/** Returns the relative paths of the files that sync has yet to download. */
+export async function listDownloadingPaths(store) {
+  const rows = await store.query('SELECT path FROM pendingDownloads');
+  return rows.map(row => row.path);
+}

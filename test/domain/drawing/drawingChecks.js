@@ -6,7 +6,7 @@ const TOLERANCE = 0.01;
 
 export const PROPERTY_OPTIONS = {seed: 20270111, numRuns: 200};
 
-export const lengthArbitrary = fc.integer({min: 50, max: 10000});
+const lengthArbitrary = fc.integer({min: 50, max: 10000});
 
 export const sizeArbitrary = fc.record({
   width: lengthArbitrary,

@@ -42,10 +42,15 @@ test('an opening shows the steps from its readings to its frame', async () => {
   );
 });
 
-test('a set gives the size to order and lists its elements', async () => {
+test('a set gives the size to order', async () => {
+  expect(await exportOpeningText(SET_OPENING)).toContain(
+    'Set to order 1700 × 2100 mm',
+  );
+});
+
+test('the elements of a set are listed', async () => {
   const text = await exportOpeningText(SET_OPENING);
 
-  expect(text).toContain('Set to order 1700 × 2100 mm');
   expect(text).toContain('1 Fixed – 800 × 1400 mm 700 mm');
   expect(text).toContain('2 Door Turn, hinges right, opens outward 900 × 2100');
 });

@@ -2,18 +2,12 @@ import {exportProject} from 'exports/exportProject';
 import {updateSettings} from 'store/settings/commands';
 import {createTextPdf} from '../../../dev/fakes/createTextPdf';
 import {seedProjects} from '../../../dev/samples/seedProjects';
+import {READINGS} from '../../domain/fixtures';
 import {createTestStore} from '../../support/createTestStore';
 import {createTestJpeg} from '../../support/testJpeg';
 
 /** In a replacement project, the frame is 1168 × 1447, with no warning. */
-export const MEASURED_OPENING = {
-  wTop: 1200,
-  wMid: 1198,
-  wBottom: 1202,
-  hLeft: 1500,
-  hCentre: 1500,
-  hRight: 1497,
-};
+export const MEASURED_OPENING = READINGS;
 
 /** The frame is 1712 × 2108, and the set 1700 × 2100. */
 export const SET_OPENING = {

@@ -36,20 +36,37 @@ test('lengths are numbers in the unit that the heading names', async () => {
   });
 });
 
-test('every sheet has a frozen header, filters, widths and a print set-up', async () => {
-  const workbook = await exportWorkbook({openings: [SET_OPENING]});
+describe.each(['Project', 'Openings', 'Set elements', 'Warnings'])(
+  'the sheet %s',
+  sheetName => {
+    let sheet;
 
-  for (const sheet of workbook.worksheets) {
-    expect(sheet.views[0]).toMatchObject({state: 'frozen', ySplit: 1});
-    expect(sheet.autoFilter).toMatch(/^A1:/);
-    expect(sheet.getColumn(2).width).toBeGreaterThan(10);
-    expect(sheet.pageSetup).toMatchObject({
-      paperSize: 9,
-      fitToPage: true,
-      printTitlesRow: '1:1',
+    beforeAll(async () => {
+      const workbook = await exportWorkbook({openings: [SET_OPENING]});
+      sheet = workbook.getWorksheet(sheetName);
     });
-  }
-});
+
+    test('has a frozen header', () => {
+      expect(sheet.views[0]).toMatchObject({state: 'frozen', ySplit: 1});
+    });
+
+    test('has filters', () => {
+      expect(sheet.autoFilter).toMatch(/^A1:/);
+    });
+
+    test('has column widths', () => {
+      expect(sheet.getColumn(2).width).toBeGreaterThan(10);
+    });
+
+    test('has an A4 print set-up', () => {
+      expect(sheet.pageSetup).toMatchObject({
+        paperSize: 9,
+        fitToPage: true,
+        printTitlesRow: '1:1',
+      });
+    });
+  },
+);
 
 test('each set element has a row with its size and operation', async () => {
   const workbook = await exportWorkbook({openings: [SET_OPENING]});

@@ -73,24 +73,44 @@ test('photos are exported after the documents directory moves', async () => {
   expect(archive.file(/^photos\//)).toHaveLength(3);
 });
 
-test('a missing photo is left out, and every document says which', async () => {
-  const project = await setUpProject({openings: OPENINGS});
-  await removeSecondPhoto(project);
+describe('a missing photo', () => {
+  let project;
 
-  const {archive, json} = await exportArchive(project);
-
-  expect(archive.file(/^photos\//)).toHaveLength(2);
-  expect(json.openings[0].photos[1]).toMatchObject({
-    availability: 'missing',
-    entryName: null,
+  beforeEach(async () => {
+    project = await setUpProject({openings: OPENINGS});
+    await removeSecondPhoto(project);
   });
-  expect(project.services.pdfRenderer.renderedHtml[0]).toContain(
-    'W1: photo 2 is missing',
-  );
-  const workbook = await readWorkbook(await project.exportBytes('xlsx'));
-  expect(readProjectSheet(workbook)['Not included']).toBe(
-    'W1: photo 2 is missing',
-  );
+
+  test('has no entry', async () => {
+    const {archive} = await exportArchive(project);
+
+    expect(archive.file(/^photos\//)).toHaveLength(2);
+  });
+
+  test('is marked in the JSON', async () => {
+    const {json} = await exportArchive(project);
+
+    expect(json.openings[0].photos[1]).toMatchObject({
+      availability: 'missing',
+      entryName: null,
+    });
+  });
+
+  test('is named in the PDF', async () => {
+    await exportArchive(project);
+
+    expect(project.services.pdfRenderer.renderedHtml[0]).toContain(
+      'W1: photo 2 is missing',
+    );
+  });
+
+  test('is named in the XLSX', async () => {
+    const workbook = await readWorkbook(await project.exportBytes('xlsx'));
+
+    expect(readProjectSheet(workbook)['Not included']).toBe(
+      'W1: photo 2 is missing',
+    );
+  });
 });
 
 test('a photo that sync has yet to fetch is named as downloading', async () => {

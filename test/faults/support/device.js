@@ -1,4 +1,4 @@
-import {NIL, v5 as createNameBasedUuid} from 'uuid';
+import {createNameBasedId} from 'domain/createNameBasedId';
 import {removeOldExports} from 'exports/removeOldExports';
 import {getParentDirectory} from 'store/files/paths';
 import {removeOldTemporaryFiles} from 'store/files/removeOldTemporaryFiles';
@@ -35,7 +35,7 @@ export async function restoreSnapshot({databaseBytes, time, files}, options) {
 /** Makes `store` create the same ids again, so that two runs can be compared. */
 export function resetIds(store) {
   let idCount = 0;
-  store.createId = () => createNameBasedUuid(String(idCount++), NIL);
+  store.createId = () => createNameBasedId(String(idCount++));
 }
 
 /** Restarts the app with the clean-up that it runs once temporary files are old. */

@@ -84,7 +84,7 @@ describe('adding photos', () => {
     });
   });
 
-  test('keeps the order of adding when the clock stands still or goes back', async () => {
+  test('keeps the order of adding when the clock does not advance or is set back', async () => {
     const {addImages, getPhotos, services} = await setUp();
     await addImages([101, 102, 103, 104].map(width => ({width, height: 100})));
     services.clock.advanceTime(-60_000);

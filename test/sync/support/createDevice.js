@@ -1,4 +1,4 @@
-import {NIL, v5 as createNameBasedUuid} from 'uuid';
+import {createNameBasedId} from 'domain/createNameBasedId';
 import {createICloudSyncStore} from 'services/syncStore/createICloudSyncStore';
 import {openStore} from 'store/openStore';
 import {bindDeviceId} from 'store/sync/device';
@@ -33,8 +33,7 @@ export async function createDevice(
     await bindDeviceId(device.store, device.syncStore.getInstallationId);
     if (name) {
       device.store.deviceId = name;
-      device.store.createId = () =>
-        createNameBasedUuid(`${name}/${idCount++}`, NIL);
+      device.store.createId = () => createNameBasedId(`${name}/${idCount++}`);
     }
   }
 
@@ -45,7 +44,7 @@ export async function createDevice(
 
   device.runPass = () => runSync(device.store, device.syncStore);
 
-  /** Alternates transfers and passes until nothing moves. Resolves to the last result. */
+  /** Alternates transfers and passes until no transfer is left. Resolves to the last result. */
   device.sync = async isSelected => {
     cloudModule.runTransfers(isSelected);
     let result = await device.runPass();

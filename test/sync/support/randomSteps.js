@@ -25,10 +25,10 @@ const CALL_NAMES = [
 ];
 
 /**
- * Hands out a distinct value for each measurement and photo. A value is required
+ * Creates a distinct value for each measurement and photo. A value is required
  * until a user overwrites or deletes it on a device that shows it.
  */
-export function createLedger() {
+export function createValueTracker() {
   const requiredValues = new Set();
   let lastValue = 100;
   return {
@@ -60,7 +60,7 @@ export function listValues({type, data}) {
 const getPhotoContent = ({data}) => `photo ${data.width}`;
 
 /** Runs `edit` and releases the values that it removed from the user's view. */
-async function editSeenValues({device, records, ledger}, edit) {
+async function editSeenValues({device, records, tracker}, edit) {
   await edit();
   const remaining = new Map(
     (await listRecords(device)).map(record => [getRecordKey(record), record]),
@@ -68,11 +68,11 @@ async function editSeenValues({device, records, ledger}, edit) {
   for (const record of records) {
     const next = remaining.get(getRecordKey(record));
     const nextValues = next ? listValues(next) : [];
-    ledger.releaseValues(
+    tracker.releaseValues(
       listValues(record).filter(value => !nextValues.includes(value)),
     );
     if (record.type === 'photo' && !next) {
-      ledger.releaseValues([getPhotoContent(record)]);
+      tracker.releaseValues([getPhotoContent(record)]);
     }
   }
 }
@@ -115,8 +115,8 @@ async function runFailingPass({device, choice}) {
 }
 
 async function importBackup(context) {
-  const {device, ledger, choice} = context;
-  const backup = ledger.backups[choice % ledger.backups.length];
+  const {device, tracker, choice} = context;
+  const backup = tracker.backups[choice % tracker.backups.length];
   if (backup) {
     await editSeenValues(context, () => saveRecords(device, backup));
   }
@@ -130,12 +130,12 @@ export const STEPS = {
   changeClearance: defineEdit(2, 'project', ({store, record, choice}) =>
     updateProject(store, record.id, {gapSide: choice % 200}),
   ),
-  addOpening: defineEdit(4, 'project', ({device, record, ledger}) =>
-    addOpening(device, record.id, {wTop: ledger.createValue()}),
+  addOpening: defineEdit(4, 'project', ({device, record, tracker}) =>
+    addOpening(device, record.id, {wTop: tracker.createValue()}),
   ),
-  measure: defineEdit(14, 'opening', ({store, record, ledger, choice}) =>
+  measure: defineEdit(14, 'opening', ({store, record, tracker, choice}) =>
     updateOpening(store, record.id, {
-      [READING_FIELDS[choice % 7]]: ledger.createValue(),
+      [READING_FIELDS[choice % 7]]: tracker.createValue(),
     }),
   ),
   renameRoom: defineEdit(3, 'opening', ({store, record, choice}) =>
@@ -151,11 +151,11 @@ export const STEPS = {
       openings.map(({id}) => id).reverse(),
     );
   }),
-  saveSet: defineEdit(5, 'opening', ({device, record, ledger}) =>
-    saveSet(device, record, ledger.createValue()),
+  saveSet: defineEdit(5, 'opening', ({device, record, tracker}) =>
+    saveSet(device, record, tracker.createValue()),
   ),
-  addPhoto: defineEdit(3, 'opening', ({device, record, ledger}) => {
-    const content = ledger.createValue('photo');
+  addPhoto: defineEdit(3, 'opening', ({device, record, tracker}) => {
+    const content = tracker.createValue('photo');
     return addPhoto(device, record, {
       content,
       width: Number(content.split(' ')[1]),
@@ -177,9 +177,9 @@ export const STEPS = {
   deleteSet: defineEdit(2, 'windowSet', deleteRecord),
   deletePhoto: defineEdit(1, 'photo', deleteRecord),
   dismissConflict: defineEdit(2, 'conflict', deleteRecord),
-  exportBackup: defineEdit(2, 'project', ({record, records, ledger}) => {
+  exportBackup: defineEdit(2, 'project', ({record, records, tracker}) => {
     const types = ['project', 'opening', 'windowSet'];
-    ledger.backups.push(
+    tracker.backups.push(
       records.filter(
         ({type, projectId}) => projectId === record.id && types.includes(type),
       ),
