@@ -18,6 +18,7 @@ const UNTRANSPILED_PACKAGES = [
   'react-error-boundary',
   'nanoid',
   'standard-navigation',
+  'unzipit',
   'uuid',
 ];
 

@@ -19,6 +19,7 @@ jest.mock('fast-xml-parser', () => ({
 }));
 jest.mock('jszip', () => mockLibrary('jszip'));
 jest.mock('pako/lib/inflate.js', () => mockLibrary('pako'));
+jest.mock('unzipit', () => mockLibrary('unzipit'));
 
 test('the export and import libraries are evaluated on first use, not at start-up', async () => {
   render(<App services={createTestServices()} />);
@@ -37,5 +38,6 @@ test('the export and import libraries are evaluated on first use, not at start-u
     'fast-xml-parser',
     'jszip',
     'pako',
+    'unzipit',
   ]);
 });

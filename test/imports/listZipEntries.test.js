@@ -60,13 +60,22 @@ describe.each(['STORE', 'DEFLATE'])('with %s', compression => {
   });
 });
 
-test('reads a central directory that is larger than its buffer', async () => {
+test('reads a central directory of 300 long names', async () => {
   const names = Array.from({length: 300}, (_, index) =>
     String(index).padStart(1000, 'a'),
   );
   const files = Object.fromEntries(names.map(name => [name, '']));
 
   expect(await readFiles(await packZip(files))).toEqual(files);
+});
+
+test('passes on a failure to read the file', async () => {
+  const failure = new Error('Input/output error');
+  const fileSystem = {readChunk: () => Promise.reject(failure)};
+
+  await expect(
+    listZipEntries({services: {fileSystem}}, {path: '/a.zip', byteCount: 100}),
+  ).rejects.toBe(failure);
 });
 
 test('refuses two entries with the same name', async () => {

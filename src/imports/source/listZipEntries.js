@@ -1,34 +1,8 @@
 import {AppError} from 'domain/AppError';
 import {IMPORT_LIMITS} from '../importLimits';
-import {isEscapingPath, normalizeEntryName} from './entryNames';
-import {parseZipHeader} from './parseZipHeader';
-import {readBytes} from './readBytes';
+import {isEscapingPath} from './entryNames';
 import {readZipEntry} from './readZipEntry';
-import {createZipDamagedError, locateCentralDirectory} from './zipDirectory';
-
-// Holds the longest possible header: 46 bytes and three fields of 64 KB.
-const BUFFER_BYTES = 256 * 1024;
-
-/** Awaits `handleHeader(header)` for each header of the central directory. */
-async function readHeaders(fileSystem, file, handleHeader) {
-  const {start, end} = await locateCentralDirectory(fileSystem, file);
-  let buffer = new Uint8Array(0);
-  let position = start;
-  while (position < end) {
-    let header = parseZipHeader(buffer);
-    if (!header) {
-      const length = Math.min(BUFFER_BYTES, end - position);
-      buffer = await readBytes(fileSystem, file, position, length);
-      header = parseZipHeader(buffer);
-    }
-    if (!header) {
-      throw createZipDamagedError(`The header at ${position} is incomplete`);
-    }
-    await handleHeader({...header, name: normalizeEntryName(header.name)});
-    buffer = buffer.subarray(header.headerByteCount);
-    position += header.headerByteCount;
-  }
-}
+import {readZipHeaders} from './readZipHeaders';
 
 function assertCanAddEntry(name, headersByName) {
   if (headersByName.size >= IMPORT_LIMITS.entryCount) {
@@ -44,7 +18,10 @@ function assertCanAddEntry(name, headersByName) {
     });
   }
   if (headersByName.has(name)) {
-    throw createZipDamagedError(`The ZIP has two entries named ${name}`);
+    throw new AppError(
+      'importZipDamaged',
+      `The ZIP has two entries named ${name}`,
+    );
   }
 }
 
@@ -56,11 +33,11 @@ function assertCanAddEntry(name, headersByName) {
 export async function listZipEntries(job, file) {
   const {fileSystem} = job.services;
   const headersByName = new Map();
-  await readHeaders(fileSystem, file, async header => {
+  for (const header of await readZipHeaders(fileSystem, file)) {
     assertCanAddEntry(header.name, headersByName);
     headersByName.set(header.name, header);
     await job.yieldIfDue();
-  });
+  }
   return [...headersByName.values()]
     .filter(header => !header.name.endsWith('/'))
     .map(header => ({

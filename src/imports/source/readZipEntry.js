@@ -2,9 +2,7 @@ import CRC32 from 'crc-32';
 import {Inflate} from 'pako/lib/inflate.js';
 import {AppError} from 'domain/AppError';
 import {readBytes} from './readBytes';
-import {readRecord} from './zipDirectory';
 
-const LOCAL_HEADER = {signature: 0x04034b50, byteCount: 30};
 const METHOD_STORE = 0;
 const METHOD_DEFLATE = 8;
 // Small enough that the work on one chunk does not delay a tap on Cancel.
@@ -29,22 +27,6 @@ function assertSupported(header) {
   }
 }
 
-async function locateData(fileSystem, file, header) {
-  const position = header.localHeaderPosition;
-  const view = await readRecord(fileSystem, file, position, LOCAL_HEADER);
-  if (!view) {
-    throw createDamagedError(header, `has no local header at ${position}`);
-  }
-  // The name and the extra fields lie between the local header and the data.
-  const variableByteCount = view.getUint16(26, true) + view.getUint16(28, true);
-  const start = position + LOCAL_HEADER.byteCount + variableByteCount;
-  const end = start + header.compressedByteCount;
-  if (end > file.byteCount) {
-    throw createDamagedError(header, `ends at ${end}, beyond the file`);
-  }
-  return {start, end};
-}
-
 /** Returns a function that takes the entry's data and calls `handleOutput` with its content. */
 function createDecoder(header, handleOutput) {
   if (header.compressionMethod === METHOD_STORE) {
@@ -66,7 +48,8 @@ function createDecoder(header, handleOutput) {
  */
 export async function readZipEntry(fileSystem, file, header, handleChunk) {
   assertSupported(header);
-  const {start, end} = await locateData(fileSystem, file, header);
+  const start = await header.getDataOffset();
+  const end = start + header.compressedByteCount;
   const pendingChunks = [];
   let byteCount = 0;
   let crc = 0;
@@ -87,10 +70,12 @@ export async function readZipEntry(fileSystem, file, header, handleChunk) {
       await handleChunk(chunk);
     }
   }
-  if (byteCount !== header.byteCount || crc !== header.crc) {
+  // crc-32 returns a signed integer.
+  const unsignedCrc = crc < 0 ? crc + 2 ** 32 : crc;
+  if (byteCount !== header.byteCount || unsignedCrc !== header.crc) {
     throw createDamagedError(
       header,
-      `has ${byteCount} bytes and CRC ${crc}, and declares ${header.byteCount} and ${header.crc}`,
+      `has ${byteCount} bytes and CRC ${unsignedCrc}, and declares ${header.byteCount} and ${header.crc}`,
     );
   }
 }
