@@ -41,8 +41,8 @@ export const tapRow =
     const row = page
       .getByRole('button', {name: new RegExp(`^${text}`)})
       .first();
-    await row.scrollIntoViewIfNeeded();
-    // The list must receive the scroll event before the next screen hides it.
+    await row.hover();
+    // The list must receive the scroll event of the hover before the next screen hides it.
     await page.waitForTimeout(TRANSITION_MS);
     await row.click();
   };

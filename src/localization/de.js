@@ -318,9 +318,6 @@ export default {
     moveUp: 'Nach oben',
     moveDown: 'Nach unten',
     moved: '{{label}} ist jetzt Nummer {{position}} von {{total}}',
-    deleteTitle: '{{label}} löschen?',
-    deleteMessage:
-      'Maße, Kombination, Fotos und Dateien werden mit gelöscht. Das lässt sich nicht rückgängig machen.',
     deleted: '{{label}} gelöscht',
   },
   siteCheck: {

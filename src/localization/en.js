@@ -313,9 +313,6 @@ export default {
     moveUp: 'Move up',
     moveDown: 'Move down',
     moved: '{{label}} is now number {{position}} of {{total}}',
-    deleteTitle: 'Delete {{label}}?',
-    deleteMessage:
-      'Its readings, set, photos and files are deleted with it. This cannot be undone.',
     deleted: '{{label}} deleted',
   },
   siteCheck: {

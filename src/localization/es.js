@@ -320,9 +320,6 @@ export default {
     moveUp: 'Subir',
     moveDown: 'Bajar',
     moved: '{{label}} es ahora el número {{position}} de {{total}}',
-    deleteTitle: '¿Eliminar {{label}}?',
-    deleteMessage:
-      'También se eliminarán sus medidas, conjunto, fotos y archivos. No se puede deshacer.',
     deleted: '{{label}} eliminado',
   },
   siteCheck: {

@@ -323,9 +323,6 @@ export default {
     moveUp: 'Monter',
     moveDown: 'Descendre',
     moved: '{{label}} est maintenant en position {{position}} sur {{total}}',
-    deleteTitle: 'Supprimer {{label}}\u00a0?',
-    deleteMessage:
-      'Ses cotes, son ensemble, ses photos et ses fichiers seront aussi supprimés. Cette action est irréversible.',
     deleted: 'Baie {{label}} supprimée',
   },
   siteCheck: {

@@ -321,9 +321,6 @@ export default {
     moveUp: 'Sposta su',
     moveDown: 'Sposta giù',
     moved: '{{label}} ora è il numero {{position}} di {{total}}',
-    deleteTitle: 'Eliminare {{label}}?',
-    deleteMessage:
-      'Verranno eliminati anche misure, composto, foto e file. L’azione è irreversibile.',
     deleted: '{{label}} eliminato',
   },
   siteCheck: {

@@ -329,9 +329,6 @@ export default {
     moveUp: 'Przenieś wyżej',
     moveDown: 'Przenieś niżej',
     moved: '{{label}} jest teraz na pozycji {{position}} z {{total}}',
-    deleteTitle: 'Usunąć {{label}}?',
-    deleteMessage:
-      'Jego pomiary, zestaw, zdjęcia i pliki też zostaną usunięte. Tego nie można cofnąć.',
     deleted: 'Usunięto {{label}}',
   },
   siteCheck: {

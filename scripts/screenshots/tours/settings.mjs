@@ -105,6 +105,7 @@ export const startup = {
     tapRow('Orchard House'),
   ],
   Recovery: [
+    restoreService(),
     callDriver('restartApp'),
     breakRendering,
     tapRow('Flat 4B'),

@@ -11,8 +11,9 @@ function selectAction({message, refusalCount, history}) {
   if (message?.centimetreValueMm) {
     return 'readAsCentimetres';
   }
-  if (message?.type === 'refused' && refusalCount >= REFUSAL_COUNT_FOR_HELP) {
-    return 'help';
+  // Undo beside a refusal would remove the previous, valid reading.
+  if (message?.type === 'refused') {
+    return refusalCount >= REFUSAL_COUNT_FOR_HELP ? 'help' : null;
   }
   return history.length > 0 ? 'undo' : null;
 }

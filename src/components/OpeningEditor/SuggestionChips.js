@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {ChipGroup} from 'common/Chip/ChipGroup';
@@ -17,6 +18,8 @@ export function SuggestionChips({
 }) {
   const {t} = useTranslation();
   const currentValue = useWatch({control, name});
+  // Leads the row, so that the selected chip starts in view and no tap reorders it.
+  const [initialValue] = useState(currentValue);
   const projectValues = new Set(
     siblings
       .map(sibling => sibling[name])
@@ -24,6 +27,7 @@ export function SuggestionChips({
       .reverse(),
   );
   const values = new Set([
+    ...(initialValue ? [initialValue] : []),
     ...[...projectValues].slice(0, MAX_PROJECT_VALUE_COUNT),
     ...commonValues,
   ]);

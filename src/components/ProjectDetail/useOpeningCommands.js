@@ -27,8 +27,8 @@ export function useOpeningCommands() {
 
   async function requestDeletion({id, label}) {
     const isConfirmed = await confirm({
-      title: t('openingRow.deleteTitle', {label}),
-      message: t('openingRow.deleteMessage'),
+      title: t('opening.deleteTitle', {label}),
+      message: t('opening.deleteMessage'),
       confirmLabel: t('common.delete'),
       isDestructive: true,
     });

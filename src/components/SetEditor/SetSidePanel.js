@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {SidePanel} from 'common/SidePanel/SidePanel';
-import {Body, Caption, Title} from 'common/Text/Text';
+import {Body, Label, Title} from 'common/Text/Text';
 import {ValueRow} from 'common/ValueRow/ValueRow';
 import {hasElementSize} from 'domain/drawing/layOutSet';
 import {useLengthFormat} from 'hooks/useLengthFormat';
@@ -16,7 +16,7 @@ export function SetSidePanel({editor, check, frame, units}) {
   return (
     <SidePanel>
       <View>
-        <Caption>{t('sizes.setSize')}</Caption>
+        <Label>{t('sizes.setSize')}</Label>
         <Title>
           {check ? formatSize(check.size) : t('sizes.noSize')}
           {check && <Body color="textMuted"> {units}</Body>}

@@ -127,3 +127,20 @@ describe('copied readings', () => {
     expect((await getOpenings())[0].copiedFields).toEqual([]);
   });
 });
+
+test('a refused reading does not offer to undo the previous one', async () => {
+  await renderEditor();
+  await fireReading('Width top', '1200');
+
+  await fireReading('Width middle', 'abc');
+
+  expect(screen.queryByRole('button', {name: 'Undo'})).toBeNull();
+});
+
+test('the room chips start with the room of the opening', async () => {
+  await renderEditor({opening: {room: 'Study'}, openings: [{room: 'Hall'}]});
+
+  const chips = await screen.findByLabelText('Room suggestions');
+
+  expect(chips).toHaveTextContent(/^StudyHall/);
+});
