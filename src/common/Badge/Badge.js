@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {View} from 'react-native';
 import {Icon} from 'common/Icon/Icon';
 import {Label} from 'common/Text/Text';
@@ -5,7 +6,13 @@ import {useTheme} from 'theme/useTheme';
 import {styles} from './styles';
 
 /** `accessibleName` replaces a label that needs its icon, such as "2" for "2 warnings". */
-export function Badge({label, tone = 'neutral', icon, accessibleName, style}) {
+export const Badge = memo(function BadgeView({
+  label,
+  tone = 'neutral',
+  icon,
+  accessibleName,
+  style,
+}) {
   const {colors} = useTheme();
   const color = `${tone}Text`;
   const namedProps = accessibleName && {
@@ -23,4 +30,4 @@ export function Badge({label, tone = 'neutral', icon, accessibleName, style}) {
       </Label>
     </View>
   );
-}
+});

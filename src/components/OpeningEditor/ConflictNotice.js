@@ -1,9 +1,9 @@
 import {ReadingConflictNotice} from 'components/Sync/ReadingConflictNotice';
-import {useOpeningResult} from './useOpeningResult';
+import {useDeferredResult} from './useOpeningResult';
 
 /** Offers readings that lost a sync conflict, and restores them through the form. */
 export function ConflictNotice({openingId, actions}) {
-  const {opening, project} = useOpeningResult();
+  const {opening, project} = useDeferredResult();
   const restoreReadings = readings =>
     actions.changeValues({
       ...readings,

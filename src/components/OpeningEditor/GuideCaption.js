@@ -1,21 +1,19 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {useActiveField} from 'common/ReadingInput/useReadingController';
 import {Footnote, Heading} from 'common/Text/Text';
 import {hasMixedHeights} from 'domain/checkWindowSet';
 import {HEIGHT_FIELDS, WIDTH_FIELDS} from 'domain/readingFields';
 import {useStyles} from './styles';
-import {useOpeningResult} from './useOpeningResult';
+import {useDeferredResult} from './useOpeningResult';
 
 // Null stands for no active field.
 const SPAN_FIELDS = [null, ...WIDTH_FIELDS, ...HEIGHT_FIELDS];
 
 /** Names the active field and says where to measure it. */
-export function GuideCaption({controller}) {
+export function GuideCaption() {
   const {t} = useTranslation();
   const styles = useStyles();
-  const {windowSet} = useOpeningResult();
-  const field = useActiveField(controller);
+  const {windowSet, activeField: field} = useDeferredResult();
   const needsFullSpan =
     windowSet &&
     hasMixedHeights(windowSet.elements) &&

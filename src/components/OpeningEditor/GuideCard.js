@@ -10,22 +10,14 @@ import {useStyles} from './styles';
 const SMALL_GUIDE = {width: 92, height: 108};
 const LARGE_GUIDE = {width: 150, height: 140};
 
-export function GuideCard({
-  controller,
-  isWide,
-  isLaserMode,
-  onLaserModeChange,
-}) {
+export function GuideCard({isWide, isLaserMode, onLaserModeChange}) {
   const {t} = useTranslation();
   const styles = useStyles();
   return (
     <View style={[styles.guideCard, isWide && styles.wideGuideCard]}>
-      <GuideDrawing
-        controller={controller}
-        {...(isWide ? LARGE_GUIDE : SMALL_GUIDE)}
-      />
+      <GuideDrawing {...(isWide ? LARGE_GUIDE : SMALL_GUIDE)} />
       <View style={styles.guideTexts}>
-        <GuideCaption controller={controller} />
+        <GuideCaption />
         <Toggle
           label={t('opening.laserMode')}
           value={isLaserMode}

@@ -25,7 +25,6 @@ export function MeasuringSection({
       <View style={[styles.measuring, isWide && styles.wideMeasuring]}>
         {!isReadOnly && (
           <GuideCard
-            controller={controller}
             isWide={isWide}
             isLaserMode={isLaserMode}
             onLaserModeChange={onLaserModeChange}

@@ -90,6 +90,7 @@ export function OpeningForm({project, draft, onLoadOpening}) {
   const onNextOpening = isReadOnly ? null : exits.startNextOpening;
   return (
     <OpeningResultProvider
+      controller={controller}
       control={control}
       project={project}
       openingId={openingId}>

@@ -1,11 +1,12 @@
-import {useMemo} from 'react';
+import {useDeferredValue, useMemo} from 'react';
 import {useWatch} from 'react-hook-form';
+import {useActiveField} from 'common/ReadingInput/useReadingController';
 import {evaluateOpening} from 'domain/evaluateOpening';
 import {findReadingHints} from 'domain/findHints';
 import {READING_FIELDS} from 'domain/readingFields';
 import {useStoreQuery} from 'hooks/useStoreQuery';
 import {getWindowSet} from 'store/windowSets/queries';
-import {OpeningResultContext} from './useOpeningResult';
+import {DeferredResultContext, OpeningResultContext} from './useOpeningResult';
 
 const WATCHED_FIELDS = [
   ...READING_FIELDS,
@@ -17,7 +18,13 @@ const WATCHED_FIELDS = [
 ];
 
 /** Evaluates the form's readings, and re-renders only the parts that show them. */
-export function OpeningResultProvider({control, project, openingId, children}) {
+export function OpeningResultProvider({
+  control,
+  controller,
+  project,
+  openingId,
+  children,
+}) {
   const values = useWatch({control, name: WATCHED_FIELDS});
   const {data: windowSet = null} = useStoreQuery(getWindowSet, openingId);
 
@@ -35,5 +42,16 @@ export function OpeningResultProvider({control, project, openingId, children}) {
     return {opening, project, windowSet, evaluation, hints};
   }, [values, project, windowSet]);
 
-  return <OpeningResultContext value={result}>{children}</OpeningResultContext>;
+  const activeField = useActiveField(controller);
+  const deferredResult = useDeferredValue(
+    useMemo(() => ({...result, activeField}), [result, activeField]),
+  );
+
+  return (
+    <OpeningResultContext value={result}>
+      <DeferredResultContext value={deferredResult}>
+        {children}
+      </DeferredResultContext>
+    </OpeningResultContext>
+  );
 }

@@ -1,9 +1,9 @@
 import {useMemo} from 'react';
 import {SetSummaryCard} from 'components/SetEditor/SetSummaryCard';
-import {useOpeningResult} from './useOpeningResult';
+import {useDeferredResult} from './useOpeningResult';
 
 export function OpeningSetCard({onPress, isReadOnly}) {
-  const {opening, project, windowSet} = useOpeningResult();
+  const {opening, project, windowSet} = useDeferredResult();
   // Without a set, the card does not depend on the readings.
   const measuredOpening = windowSet && opening;
   return useMemo(

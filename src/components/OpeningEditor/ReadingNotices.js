@@ -2,12 +2,12 @@ import {useTranslation} from 'react-i18next';
 import {Notice} from 'common/Notice/Notice';
 import {useLengthFormat} from 'hooks/useLengthFormat';
 import {describeHint} from 'localization/describeWarning';
-import {useOpeningResult} from './useOpeningResult';
+import {useDeferredResult} from './useOpeningResult';
 
 /** The hints about this opening's readings. */
 export function ReadingNotices({actions, isReadOnly}) {
   const {t} = useTranslation();
-  const {project, hints} = useOpeningResult();
+  const {project, hints} = useDeferredResult();
   const lengthFormat = useLengthFormat(project.units);
   return (
     <>
