@@ -1,7 +1,7 @@
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useCallback, useRef} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useConfirm} from 'common/Confirm/useConfirm';
+import {useTranslation} from './useTranslation';
 
 /** Returns the `confirm` options that ask whether to discard unsaved changes. */
 export function getDiscardRequest(t) {

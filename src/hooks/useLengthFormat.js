@@ -1,6 +1,6 @@
 import {useMemo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {createLengthFormat} from 'localization/formatLength';
+import {useTranslation} from './useTranslation';
 
 export function useLengthFormat(units) {
   const {language} = useTranslation().i18n;

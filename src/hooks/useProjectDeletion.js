@@ -1,10 +1,10 @@
 import {useCallback} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useConfirm} from 'common/Confirm/useConfirm';
 import {showToast} from 'common/Toast/showToast';
 import {writeWithRetry} from 'common/Toast/writeWithRetry';
 import {deleteProject} from 'store/projects/commands';
 import {useStore} from './useStore';
+import {useTranslation} from './useTranslation';
 
 /** Returns `requestDeletion(project, onDeleted)`, which asks before it deletes. */
 export function useProjectDeletion() {

@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {formatRecentDate} from 'localization/formatDate';
 import {useServices} from './useServices';
+import {useTranslation} from './useTranslation';
 
 /** Returns `timestamp` as "Today, 09:12", "Yesterday" or "6 Jan", and null for null. */
 export function useRecentDate(timestamp) {

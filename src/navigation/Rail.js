@@ -1,9 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import {useCallback, useSyncExternalStore} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {AppMark} from 'common/AppMark/AppMark';
+import {useTranslation} from 'hooks/useTranslation';
 import {RailItem} from './RailItem';
 import {ROUTES} from './routes';
 import {useStyles} from './styles';

@@ -58,6 +58,15 @@ export function defineTable({
     return rows.map(parseRow);
   }
 
+  /** Returns the record with the key `id`, or null. */
+  async function selectRecord(store, id) {
+    const [row] = await store.query(
+      `SELECT * FROM ${name} WHERE ${keyColumns[0]} = ?`,
+      [id],
+    );
+    return row ? parseRow(row) : null;
+  }
+
   /** Returns the records whose `column` is one of `values`, in one query. */
   function selectByColumn(store, column, values) {
     return selectRecords(
@@ -67,5 +76,12 @@ export function defineTable({
     );
   }
 
-  return {createUpsert, createDelete, parseRow, selectRecords, selectByColumn};
+  return {
+    createUpsert,
+    createDelete,
+    parseRow,
+    selectRecord,
+    selectRecords,
+    selectByColumn,
+  };
 }

@@ -1,4 +1,4 @@
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from 'hooks/useTranslation';
 import {STATUS_TONES} from 'theme/tones';
 import {Badge} from './Badge';
 

@@ -1,4 +1,4 @@
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from 'hooks/useTranslation';
 import {Badge} from './Badge';
 
 export function WarningBadge({evaluation: {warnings, hasError}}) {

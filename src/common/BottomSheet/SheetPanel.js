@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
 import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
@@ -7,6 +6,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {IconButton} from 'common/IconButton/IconButton';
 import {Caption, OverlayTitle} from 'common/Text/Text';
 import {useAnnouncement} from 'hooks/useAnnouncement';
+import {useTranslation} from 'hooks/useTranslation';
 import {spacing} from 'theme/metrics';
 import {useStyles} from './styles';
 import {useSheetMotion} from './useSheetMotion';

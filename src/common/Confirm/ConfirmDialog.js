@@ -1,5 +1,4 @@
 import {useContext} from 'react';
-import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -7,6 +6,7 @@ import {Button} from 'common/Button/Button';
 import {OverlayProgressContext} from 'common/Overlay/contexts';
 import {Body, OverlayTitle} from 'common/Text/Text';
 import {useAnnouncement} from 'hooks/useAnnouncement';
+import {useTranslation} from 'hooks/useTranslation';
 import {useStyles} from './styles';
 
 export function ConfirmDialog({

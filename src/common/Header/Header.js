@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {IconButton} from 'common/IconButton/IconButton';
+import {useTranslation} from 'hooks/useTranslation';
 import {HeaderTitle} from './HeaderTitle';
 import {styles} from './styles';
 

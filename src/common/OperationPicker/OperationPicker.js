@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Body, Footnote, Label} from 'common/Text/Text';
 import {
@@ -7,6 +6,7 @@ import {
   normalizeOperation,
 } from 'domain/drawing/operationRules';
 import {DIRECTIONS, HINGE_SIDES, OPERATIONS} from 'domain/enums';
+import {useTranslation} from 'hooks/useTranslation';
 import {describeOperation} from 'localization/describeOperation';
 import {OptionalChoice} from './OptionalChoice';
 import {styles} from './styles';

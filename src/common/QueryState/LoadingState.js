@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, View} from 'react-native';
+import {useTranslation} from 'hooks/useTranslation';
 import {useTheme} from 'theme/useTheme';
 import {styles} from './styles';
 

@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {Button} from 'common/Button/Button';
 import {EmptyState} from 'common/EmptyState/EmptyState';
+import {useTranslation} from 'hooks/useTranslation';
 import {LoadingState} from './LoadingState';
 
 /** Stands in for a screen's body while its `useStoreQuery` result has no data. */

@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {Notice} from 'common/Notice/Notice';
 import {useStore} from 'hooks/useStore';
+import {useTranslation} from 'hooks/useTranslation';
 import {changeProjectStatus} from 'store/projects/commands';
 
 /** Explains a Closed project. With `projectId`, it also offers to reopen it. */

@@ -1,7 +1,7 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useEffect} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Platform, TextInput} from 'react-native';
+import {useTranslation} from 'hooks/useTranslation';
 import {SINK_FIELD} from './createReadingController';
 import {MeterTextInput} from './MeterTextInput';
 import {useStyles} from './styles';

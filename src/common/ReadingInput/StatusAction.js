@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {InlineAction} from 'common/Button/InlineAction';
+import {useTranslation} from 'hooks/useTranslation';
 import {ROUTES} from 'navigation/routes';
 import {useReadingState} from './useReadingController';
 

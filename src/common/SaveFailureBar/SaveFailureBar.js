@@ -1,8 +1,8 @@
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {InlineAction} from 'common/Button/InlineAction';
 import {Footnote, Label} from 'common/Text/Text';
 import {useAnnouncement} from 'hooks/useAnnouncement';
+import {useTranslation} from 'hooks/useTranslation';
 import {describeError} from 'localization/describeError';
 import {useStyles} from './styles';
 

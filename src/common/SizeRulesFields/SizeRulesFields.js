@@ -1,7 +1,7 @@
-import {useTranslation} from 'react-i18next';
 import {View, useWindowDimensions} from 'react-native';
 import {ReadingField} from 'common/ReadingInput/ReadingField';
 import {SectionHeader} from 'common/SectionHeader/SectionHeader';
+import {useTranslation} from 'hooks/useTranslation';
 import {styles} from './styles';
 
 // A field's label has one line, so the row wraps before a label is cut short.

@@ -1,10 +1,11 @@
+import {memo} from 'react';
 import {Text} from 'react-native';
 import {typography} from 'theme/typography';
 import {useStyles} from './styles';
 
 /** Each preset takes the props of `Text`, and `color`: a key of `theme.colors`. */
 function createPreset(variant, defaultColor, defaultProps) {
-  return function PresetText({color = defaultColor, style, ...textProps}) {
+  return memo(function PresetText({color = defaultColor, style, ...textProps}) {
     const styles = useStyles();
     return (
       <Text
@@ -13,7 +14,7 @@ function createPreset(variant, defaultColor, defaultProps) {
         style={[styles.base, variant, styles[color], style]}
       />
     );
-  };
+  });
 }
 
 // Large presets scale less, as the system's own title styles do.

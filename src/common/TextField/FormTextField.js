@@ -1,6 +1,6 @@
 import {useImperativeHandle, useRef} from 'react';
 import {useController} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from 'hooks/useTranslation';
 import {describeValidation} from 'localization/describeValidation';
 import {TextField} from './TextField';
 

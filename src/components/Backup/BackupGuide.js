@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {ListGroup} from 'common/List/ListGroup';
 import {ListRow} from 'common/List/ListRow';
+import {useTranslation} from 'hooks/useTranslation';
 
 export function BackupGuide() {
   const {t} = useTranslation();

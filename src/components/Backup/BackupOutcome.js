@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {Notice} from 'common/Notice/Notice';
 import {describeUnavailableFile} from 'exports/describeUnavailableFile';
+import {useTranslation} from 'hooks/useTranslation';
 
 const MAX_NAMED_FILE_COUNT = 5;
 

@@ -1,8 +1,8 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {ListRow} from 'common/List/ListRow';
 import {useProjectImport} from 'components/Import/useProjectImport';
 import {useStoreQuery} from 'hooks/useStoreQuery';
+import {useTranslation} from 'hooks/useTranslation';
 import {countProjects} from 'store/projects/countProjects';
 import {BackupSheet} from './BackupSheet';
 

@@ -1,5 +1,4 @@
 import {useRef} from 'react';
-import {useTranslation} from 'react-i18next';
 import {BottomBar} from 'common/BottomBar/BottomBar';
 import {Button} from 'common/Button/Button';
 import {FormScrollView} from 'common/FormScrollView/FormScrollView';
@@ -7,6 +6,7 @@ import {Header} from 'common/Header/Header';
 import {Notice} from 'common/Notice/Notice';
 import {Screen} from 'common/Screen/Screen';
 import {FormTextField} from 'common/TextField/FormTextField';
+import {useTranslation} from 'hooks/useTranslation';
 import {describeError} from 'localization/describeError';
 import {LogoField} from './LogoField';
 import {ReportPreview} from './ReportPreview';

@@ -1,9 +1,9 @@
-import {useTranslation} from 'react-i18next';
 import {Image, View} from 'react-native';
 import {Button} from 'common/Button/Button';
 import {Icon} from 'common/Icon/Icon';
 import {IconButton} from 'common/IconButton/IconButton';
 import {Caption, Label} from 'common/Text/Text';
+import {useTranslation} from 'hooks/useTranslation';
 import {useStyles} from './styles';
 
 export function LogoField({logo}) {

@@ -1,9 +1,9 @@
 import {useWatch} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppMark} from 'common/AppMark/AppMark';
 import {Footnote, Heading, Label} from 'common/Text/Text';
 import {useServices} from 'hooks/useServices';
+import {useTranslation} from 'hooks/useTranslation';
 import {formatDate} from 'localization/formatDate';
 import {lightTheme} from 'theme/themes';
 import {ThemeContext} from 'theme/useTheme';

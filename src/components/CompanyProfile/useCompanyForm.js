@@ -2,12 +2,12 @@ import {zodResolver} from '@hookform/resolvers/zod';
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useForm} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {showToast} from 'common/Toast/showToast';
 import {companyProfileSchema} from 'domain/schemas';
 import {useDiscardGuard} from 'hooks/useDiscardGuard';
 import {useSettings} from 'hooks/useSettings';
 import {useStore} from 'hooks/useStore';
+import {useTranslation} from 'hooks/useTranslation';
 import {saveCompanyProfile} from 'store/settings/companyProfile';
 import {useLogoDraft} from './useLogoDraft';
 

@@ -1,5 +1,4 @@
 import {useEffect} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Button} from 'common/Button/Button';
 import {EmptyState} from 'common/EmptyState/EmptyState';
 import {Header} from 'common/Header/Header';
@@ -7,6 +6,7 @@ import {QueryState} from 'common/QueryState/QueryState';
 import {Screen} from 'common/Screen/Screen';
 import {useStoredFiles} from 'hooks/useStoredFiles';
 import {useStoreQuery} from 'hooks/useStoreQuery';
+import {useTranslation} from 'hooks/useTranslation';
 import {getPhotoDetails} from 'store/photos/queries';
 import {LineEditor} from './LineEditor';
 

@@ -1,13 +1,13 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {useEffect} from 'react';
 import {useForm} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {BottomSheet} from 'common/BottomSheet/BottomSheet';
 import {IconButton} from 'common/IconButton/IconButton';
 import {FormTextField} from 'common/TextField/FormTextField';
 import {getLaserOrder} from 'domain/readingFields';
 import {dimensionLineSchema} from 'domain/schemas';
+import {useTranslation} from 'hooks/useTranslation';
 import {ReadingOption} from './ReadingOption';
 import {useStyles} from './styles';
 

@@ -1,10 +1,10 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Image, StyleSheet, View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
 import {Drawing} from 'common/Drawing/Drawing';
 import {buildPhotoLines} from 'domain/drawing/buildPhotoLines';
 import {fitSize} from 'domain/fitSize';
+import {useTranslation} from 'hooks/useTranslation';
 import {spacing} from 'theme/metrics';
 import {useStyles} from './styles';
 import {useLineGesture} from './useLineGesture';

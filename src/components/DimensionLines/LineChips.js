@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Chip} from 'common/Chip/Chip';
+import {useTranslation} from 'hooks/useTranslation';
 import {useStyles} from './styles';
 
 export function LineChips({editor, describeLine, isReadOnly, isWrapping}) {

@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {AccessibilityInfo, View} from 'react-native';
 import {Icon} from 'common/Icon/Icon';
 import {IconButton} from 'common/IconButton/IconButton';
@@ -7,6 +6,7 @@ import {SegmentedControl} from 'common/SegmentedControl/SegmentedControl';
 import {ControlText} from 'common/Text/Text';
 import {Touchable} from 'common/Touchable/Touchable';
 import {moveLinePart} from 'domain/dimensionLines';
+import {useTranslation} from 'hooks/useTranslation';
 import {useStyles} from './styles';
 
 const PARTS = ['line', 'start', 'end'];

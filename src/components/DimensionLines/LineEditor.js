@@ -1,8 +1,8 @@
-import {useTranslation} from 'react-i18next';
 import {useWindowDimensions, View} from 'react-native';
 import {Notice} from 'common/Notice/Notice';
 import {isReadOnly} from 'domain/statusTransitions';
 import {useLengthFormat} from 'hooks/useLengthFormat';
+import {useTranslation} from 'hooks/useTranslation';
 import {describeDimensionLine} from 'localization/describeDimensionLine';
 import {describeError} from 'localization/describeError';
 import {LabelSheet} from './LabelSheet';

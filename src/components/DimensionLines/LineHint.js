@@ -1,7 +1,7 @@
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Icon} from 'common/Icon/Icon';
 import {Caption, ControlText} from 'common/Text/Text';
+import {useTranslation} from 'hooks/useTranslation';
 import {useStyles} from './styles';
 
 function getHint({hasLines, isReadOnly}) {

@@ -1,7 +1,7 @@
-import {useTranslation} from 'react-i18next';
 import {useWindowDimensions} from 'react-native';
 import {Card} from 'common/Card/Card';
 import {BodyStrong, Footnote} from 'common/Text/Text';
+import {useTranslation} from 'hooks/useTranslation';
 import {useStyles} from './styles';
 
 // Fits "10000 mm" on one line.

@@ -1,9 +1,9 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useConfirm} from 'common/Confirm/useConfirm';
 import {showToast} from 'common/Toast/showToast';
 import {createDefaultLine} from 'domain/dimensionLines';
 import {LIMITS} from 'domain/limits';
+import {useTranslation} from 'hooks/useTranslation';
 import {describeValidation} from 'localization/describeValidation';
 import {useStoredLines} from './useStoredLines';
 

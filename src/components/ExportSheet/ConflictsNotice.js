@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {Notice} from 'common/Notice/Notice';
 import {useStoreQuery} from 'hooks/useStoreQuery';
+import {useTranslation} from 'hooks/useTranslation';
 import {listConflictedOpenings} from 'store/sync/conflicts';
 
 /** Warns before a size is sent while a reading from another device awaits a choice. */

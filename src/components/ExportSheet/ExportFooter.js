@@ -1,9 +1,9 @@
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button} from 'common/Button/Button';
 import {Notice} from 'common/Notice/Notice';
 import {ProgressBar} from 'common/ProgressBar/ProgressBar';
 import {Caption} from 'common/Text/Text';
+import {useTranslation} from 'hooks/useTranslation';
 import {describeError} from 'localization/describeError';
 import {useStyles} from './styles';
 

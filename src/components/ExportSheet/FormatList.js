@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {FORMATS} from 'exports/formats';
+import {useTranslation} from 'hooks/useTranslation';
 import {FormatOption} from './FormatOption';
 import {useStyles} from './styles';
 

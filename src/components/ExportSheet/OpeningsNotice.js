@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {Notice} from 'common/Notice/Notice';
 import {countOpenings} from 'exports/countOpenings';
+import {useTranslation} from 'hooks/useTranslation';
 
 export function OpeningsNotice({openings}) {
   const {t} = useTranslation();

@@ -1,9 +1,9 @@
-import {useTranslation} from 'react-i18next';
 import {Notice} from 'common/Notice/Notice';
 import {describeUnavailableFile} from 'exports/describeUnavailableFile';
 import {buildSnapshot} from 'exports/snapshot/buildSnapshot';
 import {listUnavailableFiles} from 'exports/snapshot/listFiles';
 import {useStoreQuery} from 'hooks/useStoreQuery';
+import {useTranslation} from 'hooks/useTranslation';
 
 const MAX_NAMED_FILE_COUNT = 3;
 

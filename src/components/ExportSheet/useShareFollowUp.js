@@ -1,7 +1,7 @@
-import {useTranslation} from 'react-i18next';
 import {useConfirm} from 'common/Confirm/useConfirm';
 import {showErrorToast, showToast} from 'common/Toast/showToast';
 import {useStore} from 'hooks/useStore';
+import {useTranslation} from 'hooks/useTranslation';
 import {changeProjectStatus, markProjectShared} from 'store/projects/commands';
 import {getProject} from 'store/projects/queries';
 import {getSettings} from 'store/settings/queries';

@@ -1,7 +1,7 @@
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button} from 'common/Button/Button';
 import {Notice} from 'common/Notice/Notice';
+import {useTranslation} from 'hooks/useTranslation';
 import {useStyles} from './styles';
 
 export function ConflictHeader({conflicts, newCount, onSkipAll, onImportAll}) {

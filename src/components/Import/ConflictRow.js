@@ -1,8 +1,8 @@
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Card} from 'common/Card/Card';
 import {SegmentedControl} from 'common/SegmentedControl/SegmentedControl';
 import {BodyStrong, Caption} from 'common/Text/Text';
+import {useTranslation} from 'hooks/useTranslation';
 import {describeContents} from './describeContents';
 import {useStyles} from './styles';
 

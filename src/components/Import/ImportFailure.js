@@ -1,7 +1,7 @@
-import {useTranslation} from 'react-i18next';
 import {ScrollView} from 'react-native';
 import {Button} from 'common/Button/Button';
 import {Notice} from 'common/Notice/Notice';
+import {useTranslation} from 'hooks/useTranslation';
 import {describeImportError} from './describeImportError';
 import {useStyles} from './styles';
 

@@ -1,9 +1,9 @@
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button} from 'common/Button/Button';
 import {Notice} from 'common/Notice/Notice';
 import {ProgressBar} from 'common/ProgressBar/ProgressBar';
 import {BodyStrong, Caption} from 'common/Text/Text';
+import {useTranslation} from 'hooks/useTranslation';
 import {useStyles} from './styles';
 
 /** Cancel sits above the notice, so that a double tap on Continue cannot hit it. */

@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {BottomSheet} from 'common/BottomSheet/BottomSheet';
+import {useTranslation} from 'hooks/useTranslation';
 import {ConflictChoice} from './ConflictChoice';
 import {ImportFailure} from './ImportFailure';
 import {ImportProgress} from './ImportProgress';

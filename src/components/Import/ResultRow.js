@@ -1,8 +1,8 @@
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Card} from 'common/Card/Card';
 import {Icon} from 'common/Icon/Icon';
 import {BodyStrong, Caption} from 'common/Text/Text';
+import {useTranslation} from 'hooks/useTranslation';
 import {describeContents} from './describeContents';
 import {describeImportError} from './describeImportError';
 import {useStyles} from './styles';

@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {Notice} from 'common/Notice/Notice';
+import {useTranslation} from 'hooks/useTranslation';
 
 function getTone(importedCount, failedCount) {
   if (failedCount > 0) {

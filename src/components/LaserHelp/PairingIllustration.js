@@ -1,8 +1,8 @@
-import {useTranslation} from 'react-i18next';
 import {Icon} from 'common/Icon/Icon';
 import {ListGroup} from 'common/List/ListGroup';
 import {ListRow} from 'common/List/ListRow';
 import {ToggleTrack} from 'common/Toggle/ToggleTrack';
+import {useTranslation} from 'hooks/useTranslation';
 import {useStyles} from './styles';
 
 /** A sketch of the system's Bluetooth settings with the meter connected. */

@@ -1,9 +1,9 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Card} from 'common/Card/Card';
 import {TextField} from 'common/TextField/TextField';
 import {parseReading} from 'domain/parseReading';
 import {useServices} from 'hooks/useServices';
+import {useTranslation} from 'hooks/useTranslation';
 import {ReadingTestResult} from './ReadingTestResult';
 import {useStyles} from './styles';
 

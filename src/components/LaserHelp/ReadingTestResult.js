@@ -1,9 +1,9 @@
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Notice} from 'common/Notice/Notice';
 import {Footnote, ReadingText} from 'common/Text/Text';
 import {useAnnouncement} from 'hooks/useAnnouncement';
 import {useLengthFormat} from 'hooks/useLengthFormat';
+import {useTranslation} from 'hooks/useTranslation';
 import {describeTestReading} from './describeTestReading';
 import {useStyles} from './styles';
 

@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 // Written by scripts/generateLicences.mjs.
 import licences from 'assets/licences.json';
 import {BottomSheet} from 'common/BottomSheet/BottomSheet';
@@ -9,6 +8,7 @@ import {ListGroup} from 'common/List/ListGroup';
 import {ListRow} from 'common/List/ListRow';
 import {Screen} from 'common/Screen/Screen';
 import {Body, Caption} from 'common/Text/Text';
+import {useTranslation} from 'hooks/useTranslation';
 
 export function Licences() {
   const {t} = useTranslation();

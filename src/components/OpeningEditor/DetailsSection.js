@@ -1,11 +1,11 @@
 import {useRef} from 'react';
 import {useWatch} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {ChipGroup} from 'common/Chip/ChipGroup';
 import {SectionHeader} from 'common/SectionHeader/SectionHeader';
 import {OPENING_TYPES} from 'domain/enums';
 import {getNextLabel, isDefaultLabel} from 'domain/openingLabels';
+import {useTranslation} from 'hooks/useTranslation';
 import {OpeningTextField} from './OpeningTextField';
 import {useStyles} from './styles';
 import {SuggestionChips} from './SuggestionChips';

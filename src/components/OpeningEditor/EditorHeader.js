@@ -1,10 +1,10 @@
 import {useWatch} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {Button} from 'common/Button/Button';
 import {Header} from 'common/Header/Header';
 import {IconButton} from 'common/IconButton/IconButton';
 import {useIsKeypadVisible} from 'common/ReadingInput/useReadingController';
 import {useIsTablet} from 'hooks/useIsTablet';
+import {useTranslation} from 'hooks/useTranslation';
 import {describeOpening} from 'localization/describeOpening';
 
 export function EditorHeader({control, controller, exits, onTitlePress}) {

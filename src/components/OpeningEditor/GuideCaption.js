@@ -1,8 +1,8 @@
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Footnote, Heading} from 'common/Text/Text';
 import {hasMixedHeights} from 'domain/checkWindowSet';
 import {HEIGHT_FIELDS, WIDTH_FIELDS} from 'domain/readingFields';
+import {useTranslation} from 'hooks/useTranslation';
 import {useStyles} from './styles';
 import {useDeferredResult} from './useOpeningResult';
 

@@ -1,7 +1,7 @@
-import {useTranslation} from 'react-i18next';
 import {Drawing} from 'common/Drawing/Drawing';
 import {hasMixedHeights} from 'domain/checkWindowSet';
 import {buildMeasuringGuide} from 'domain/drawing/buildMeasuringGuide';
+import {useTranslation} from 'hooks/useTranslation';
 import {getWarnedFields} from './getWarnedFields';
 import {useDeferredResult} from './useOpeningResult';
 

@@ -1,5 +1,4 @@
 import {useDeferredValue, useEffect, useEffectEvent, useRef} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Header} from 'common/Header/Header';
 import {QueryState} from 'common/QueryState/QueryState';
@@ -12,6 +11,7 @@ import {READING_FIELDS} from 'domain/readingFields';
 import {isReadOnly as isProjectReadOnly} from 'domain/statusTransitions';
 import {useIsTablet} from 'hooks/useIsTablet';
 import {useLaserMode} from 'hooks/useLaserMode';
+import {useTranslation} from 'hooks/useTranslation';
 import {DetailsSection} from './DetailsSection';
 import {EditorHeader} from './EditorHeader';
 import {MeasuringSection} from './MeasuringSection';

@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {FormTextField} from 'common/TextField/FormTextField';
+import {useTranslation} from 'hooks/useTranslation';
 
 /** A text field of the opening that stores each change. */
 export function OpeningTextField({name, actions, onChangeText, ...fieldProps}) {

@@ -1,9 +1,9 @@
 import {dequal} from 'dequal';
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View, useWindowDimensions} from 'react-native';
 import {ReadingField} from 'common/ReadingInput/ReadingField';
 import {SectionHeader} from 'common/SectionHeader/SectionHeader';
+import {useTranslation} from 'hooks/useTranslation';
 import {useStyles} from './styles';
 
 // Two fields with five digits each, at the default text size.

@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {Notice} from 'common/Notice/Notice';
 import {useLengthFormat} from 'hooks/useLengthFormat';
+import {useTranslation} from 'hooks/useTranslation';
 import {describeHint} from 'localization/describeWarning';
 import {useDeferredResult} from './useOpeningResult';
 

@@ -1,8 +1,8 @@
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button} from 'common/Button/Button';
 import {IconButton} from 'common/IconButton/IconButton';
 import {READING_FIELDS} from 'domain/readingFields';
+import {useTranslation} from 'hooks/useTranslation';
 import {useStyles} from './styles';
 
 /**

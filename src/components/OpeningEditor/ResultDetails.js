@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {FluidDrawing} from 'common/Drawing/FluidDrawing';
 import {Notice} from 'common/Notice/Notice';
@@ -6,6 +5,7 @@ import {Body, Title} from 'common/Text/Text';
 import {ValueRow} from 'common/ValueRow/ValueRow';
 import {buildFrameDrawing} from 'domain/drawing/buildFrameDrawing';
 import {useLengthFormat} from 'hooks/useLengthFormat';
+import {useTranslation} from 'hooks/useTranslation';
 import {describeWarning} from 'localization/describeWarning';
 import {describeFrame} from './describeResult';
 import {useStyles} from './styles';

@@ -1,9 +1,9 @@
-import {useTranslation} from 'react-i18next';
 import {Button} from 'common/Button/Button';
 import {SidePanel} from 'common/SidePanel/SidePanel';
 import {Label} from 'common/Text/Text';
 import {useAnnouncement} from 'hooks/useAnnouncement';
 import {useLengthFormat} from 'hooks/useLengthFormat';
+import {useTranslation} from 'hooks/useTranslation';
 import {ResultDetails} from './ResultDetails';
 import {useOpeningResult} from './useOpeningResult';
 

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useWatch} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {ChipGroup} from 'common/Chip/ChipGroup';
+import {useTranslation} from 'hooks/useTranslation';
 
 const MAX_PROJECT_VALUE_COUNT = 12;
 

@@ -1,7 +1,7 @@
 import {useWatch} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {useReadingController} from 'common/ReadingInput/useReadingController';
 import {getLaserOrder} from 'domain/readingFields';
+import {useTranslation} from 'hooks/useTranslation';
 
 /** Returns the reading controller for the opening's ten fields. */
 export function useOpeningReadings({control, actions, units, isLaserMode}) {

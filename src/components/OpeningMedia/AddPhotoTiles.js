@@ -1,10 +1,10 @@
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Icon} from 'common/Icon/Icon';
 import {IconButton} from 'common/IconButton/IconButton';
 import {ProgressBar} from 'common/ProgressBar/ProgressBar';
 import {Footnote} from 'common/Text/Text';
 import {Touchable} from 'common/Touchable/Touchable';
+import {useTranslation} from 'hooks/useTranslation';
 import {useStyles} from './styles';
 
 /** Take and Pick, or in their space the progress of the photos being added. */

@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {ActionSheet} from 'common/ActionSheet/ActionSheet';
 import {useConfirm} from 'common/Confirm/useConfirm';
@@ -8,6 +7,7 @@ import {IconButton} from 'common/IconButton/IconButton';
 import {Touchable} from 'common/Touchable/Touchable';
 import {useServices} from 'hooks/useServices';
 import {useStore} from 'hooks/useStore';
+import {useTranslation} from 'hooks/useTranslation';
 import {formatFileSize} from 'localization/formatFileSize';
 import {deleteAttachment} from 'store/attachments/commands';
 import {resolvePath} from 'store/files/paths';

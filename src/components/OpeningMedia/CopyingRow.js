@@ -1,7 +1,7 @@
-import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, View} from 'react-native';
 import {IconButton} from 'common/IconButton/IconButton';
 import {useAnnouncement} from 'hooks/useAnnouncement';
+import {useTranslation} from 'hooks/useTranslation';
 import {useTheme} from 'theme/useTheme';
 import {FileSummary} from './FileSummary';
 import {useStyles} from './styles';

@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {Notice} from 'common/Notice/Notice';
 import {useServices} from 'hooks/useServices';
+import {useTranslation} from 'hooks/useTranslation';
 import {describeError} from 'localization/describeError';
 
 const PERMISSION_KEYS = {

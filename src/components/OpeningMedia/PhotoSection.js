@@ -1,9 +1,9 @@
 import {memo, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {SectionHeader} from 'common/SectionHeader/SectionHeader';
 import {Caption} from 'common/Text/Text';
 import {useStoredFiles} from 'hooks/useStoredFiles';
+import {useTranslation} from 'hooks/useTranslation';
 import {AddPhotoTiles} from './AddPhotoTiles';
 import {FailureNotice} from './FailureNotice';
 import {getFileState} from './fileStates';

@@ -1,7 +1,7 @@
-import {useTranslation} from 'react-i18next';
 import {ActionSheet} from 'common/ActionSheet/ActionSheet';
 import {useConfirm} from 'common/Confirm/useConfirm';
 import {useStore} from 'hooks/useStore';
+import {useTranslation} from 'hooks/useTranslation';
 import {deletePhoto} from 'store/photos/commands';
 
 /** Explains why `photo` does not open. Closed while `photo` is undefined. */

@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {EmptyState} from 'common/EmptyState/EmptyState';
+import {useTranslation} from 'hooks/useTranslation';
 import {useStyles} from './styles';
 
 export function NoOpenings({isEditable}) {

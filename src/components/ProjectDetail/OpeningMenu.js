@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {ActionSheet} from 'common/ActionSheet/ActionSheet';
+import {useTranslation} from 'hooks/useTranslation';
 import {describeOpening} from 'localization/describeOpening';
 import {useOpeningCommands} from './useOpeningCommands';
 

@@ -1,11 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import {dequal} from 'dequal';
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
 import {Icon} from 'common/Icon/Icon';
 import {IconButton} from 'common/IconButton/IconButton';
 import {Touchable} from 'common/Touchable/Touchable';
+import {useTranslation} from 'hooks/useTranslation';
 import {ROUTES} from 'navigation/routes';
 import {OpeningSummary} from './OpeningSummary';
 import {useStyles} from './styles';

@@ -1,9 +1,9 @@
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Badge} from 'common/Badge/Badge';
 import {WarningBadge} from 'common/Badge/WarningBadge';
 import {OpeningThumbnail} from 'common/Drawing/OpeningThumbnail';
 import {BodyStrong, Caption, Footnote, Heading, Label} from 'common/Text/Text';
+import {useTranslation} from 'hooks/useTranslation';
 import {describeOpening} from 'localization/describeOpening';
 import {useStyles} from './styles';
 

@@ -1,12 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {ActionSheet} from 'common/ActionSheet/ActionSheet';
 import {Button} from 'common/Button/Button';
 import {Header} from 'common/Header/Header';
 import {IconButton} from 'common/IconButton/IconButton';
 import {isReadOnly} from 'domain/statusTransitions';
 import {useProjectDeletion} from 'hooks/useProjectDeletion';
+import {useTranslation} from 'hooks/useTranslation';
 import {ROUTES} from 'navigation/routes';
 
 export function ProjectHeader({project, isNameShown, onChangeStatus}) {

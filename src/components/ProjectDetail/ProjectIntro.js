@@ -1,5 +1,4 @@
 import {useNavigation} from '@react-navigation/native';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button} from 'common/Button/Button';
 import {Notice} from 'common/Notice/Notice';
@@ -9,6 +8,7 @@ import {SegmentedControl} from 'common/SegmentedControl/SegmentedControl';
 import {ProjectConflictNotice} from 'components/Sync/ProjectConflictNotice';
 import {STATUSES} from 'domain/enums';
 import {isReadOnly} from 'domain/statusTransitions';
+import {useTranslation} from 'hooks/useTranslation';
 import {ROUTES} from 'navigation/routes';
 import {ProjectTitle} from './ProjectTitle';
 import {SiteCheckNotice} from './SiteCheckNotice';

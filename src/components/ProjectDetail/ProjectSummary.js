@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button} from 'common/Button/Button';
 import {SectionHeader} from 'common/SectionHeader/SectionHeader';
@@ -8,6 +7,7 @@ import {
 } from 'common/SizeRulesFields/ruleGroups';
 import {Body} from 'common/Text/Text';
 import {isReadOnly} from 'domain/statusTransitions';
+import {useTranslation} from 'hooks/useTranslation';
 import {SizeRuleTable} from './SizeRuleTable';
 import {useStyles} from './styles';
 

@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Caption, Subtitle, Title} from 'common/Text/Text';
+import {useTranslation} from 'hooks/useTranslation';
 import {ShareState} from './ShareState';
 
 // A longer name would fill a small screen in the title size.

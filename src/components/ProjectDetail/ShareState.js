@@ -1,8 +1,8 @@
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Badge} from 'common/Badge/Badge';
 import {Caption} from 'common/Text/Text';
 import {useRecentDate} from 'hooks/useRecentDate';
+import {useTranslation} from 'hooks/useTranslation';
 import {useStyles} from './styles';
 
 export function ShareState({project, contentRevision}) {

@@ -1,8 +1,8 @@
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {SectionHeader} from 'common/SectionHeader/SectionHeader';
 import {ValueRow} from 'common/ValueRow/ValueRow';
 import {useLengthFormat} from 'hooks/useLengthFormat';
+import {useTranslation} from 'hooks/useTranslation';
 import {useStyles} from './styles';
 
 export function SizeRuleTable({title, fields, project}) {

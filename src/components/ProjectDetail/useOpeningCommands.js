@@ -1,9 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
-import {useTranslation} from 'react-i18next';
 import {useConfirm} from 'common/Confirm/useConfirm';
 import {showToast} from 'common/Toast/showToast';
 import {writeWithRetry} from 'common/Toast/writeWithRetry';
 import {useStore} from 'hooks/useStore';
+import {useTranslation} from 'hooks/useTranslation';
 import {ROUTES} from 'navigation/routes';
 import {deleteOpening, duplicateOpening} from 'store/openings/commands';
 

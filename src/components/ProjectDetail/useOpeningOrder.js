@@ -1,9 +1,9 @@
 import {useMemo, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {AccessibilityInfo} from 'react-native';
 import {writeWithRetry} from 'common/Toast/writeWithRetry';
 import {sortOpenings} from 'domain/sortOpenings';
 import {useStore} from 'hooks/useStore';
+import {useTranslation} from 'hooks/useTranslation';
 import {reorderOpenings} from 'store/openingOrders/commands';
 
 /**

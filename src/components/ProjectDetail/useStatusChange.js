@@ -1,8 +1,8 @@
-import {useTranslation} from 'react-i18next';
 import {useConfirm} from 'common/Confirm/useConfirm';
 import {writeWithRetry} from 'common/Toast/writeWithRetry';
 import {canChangeStatus} from 'domain/statusTransitions';
 import {useStore} from 'hooks/useStore';
+import {useTranslation} from 'hooks/useTranslation';
 import {changeProjectStatus} from 'store/projects/commands';
 
 /** Returns `changeStatus(status)`, which explains a transition that is not allowed. */

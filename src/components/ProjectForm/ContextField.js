@@ -1,11 +1,11 @@
 import {useController} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {CLEARANCE_RULES} from 'common/SizeRulesFields/ruleGroups';
 import {Label} from 'common/Text/Text';
 import {CONTEXTS} from 'domain/enums';
 import {getSizeRules} from 'domain/sizeRules';
 import {useSettings} from 'hooks/useSettings';
+import {useTranslation} from 'hooks/useTranslation';
 import {ContextCard} from './ContextCard';
 import {useStyles} from './styles';
 

@@ -1,6 +1,6 @@
 import {useRef} from 'react';
-import {useTranslation} from 'react-i18next';
 import {FormTextField} from 'common/TextField/FormTextField';
+import {useTranslation} from 'hooks/useTranslation';
 
 export function IdentityFields({form, isNew, isReadOnly}) {
   const {t} = useTranslation();

@@ -1,10 +1,10 @@
 import {useRef} from 'react';
-import {useTranslation} from 'react-i18next';
 import {ReadingScrollView} from 'common/ReadingInput/ReadingScrollView';
 import {ReadOnlyNotice} from 'common/ReadOnlyNotice/ReadOnlyNotice';
 import {CLEARANCE_RULES} from 'common/SizeRulesFields/ruleGroups';
 import {FormTextField} from 'common/TextField/FormTextField';
 import {isReadOnly} from 'domain/statusTransitions';
+import {useTranslation} from 'hooks/useTranslation';
 import {ContextField} from './ContextField';
 import {IdentityFields} from './IdentityFields';
 import {SAVE_BAR_CLEARANCE, SaveBar} from './SaveBar';

@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {Header} from 'common/Header/Header';
 import {Screen} from 'common/Screen/Screen';
+import {useTranslation} from 'hooks/useTranslation';
 import {ProjectEditor} from './ProjectEditor';
 import {StoredProjectEditor} from './StoredProjectEditor';
 

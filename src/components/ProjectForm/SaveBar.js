@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {KeyboardStickyView} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {BottomBar} from 'common/BottomBar/BottomBar';
@@ -6,6 +5,7 @@ import {Button} from 'common/Button/Button';
 import {Notice} from 'common/Notice/Notice';
 import {ReadingDock} from 'common/ReadingInput/ReadingDock';
 import {useIsKeypadVisible} from 'common/ReadingInput/useReadingController';
+import {useTranslation} from 'hooks/useTranslation';
 import {describeError} from 'localization/describeError';
 import {spacing} from 'theme/metrics';
 import {useStyles} from './styles';

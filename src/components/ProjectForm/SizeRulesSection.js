@@ -1,6 +1,5 @@
 import {useRef, useState} from 'react';
 import {useWatch} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button} from 'common/Button/Button';
 import {Icon} from 'common/Icon/Icon';
@@ -17,6 +16,7 @@ import {
   hasSameSizeRules,
 } from 'domain/sizeRules';
 import {useSettings} from 'hooks/useSettings';
+import {useTranslation} from 'hooks/useTranslation';
 import {useStyles} from './styles';
 
 /** Calls `onExpanded(view)` once its fields are laid out, for the form to scroll there. */

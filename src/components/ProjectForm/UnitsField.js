@@ -1,9 +1,9 @@
 import {useController} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {SegmentedControl} from 'common/SegmentedControl/SegmentedControl';
 import {Label} from 'common/Text/Text';
 import {UNITS} from 'domain/enums';
+import {useTranslation} from 'hooks/useTranslation';
 import {useStyles} from './styles';
 
 const OPTIONS = UNITS.map(units => ({value: units, label: units}));

@@ -1,9 +1,9 @@
 import {useWatch} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {useReadingController} from 'common/ReadingInput/useReadingController';
 import {CLEARANCE_RULES} from 'common/SizeRulesFields/ruleGroups';
 import {SIZE_RULE_FIELDS, getSizeRules} from 'domain/sizeRules';
 import {useSettings} from 'hooks/useSettings';
+import {useTranslation} from 'hooks/useTranslation';
 
 /** Connects the form's clearances and thresholds to the keypad and the meter. */
 export function useSizeRuleInput(form) {

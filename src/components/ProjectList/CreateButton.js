@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {IconButton} from 'common/IconButton/IconButton';
+import {useTranslation} from 'hooks/useTranslation';
 import {useStyles} from './styles';
 
 export function CreateButton({onPress}) {

@@ -1,8 +1,8 @@
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Icon} from 'common/Icon/Icon';
 import {Label} from 'common/Text/Text';
 import {Touchable} from 'common/Touchable/Touchable';
+import {useTranslation} from 'hooks/useTranslation';
 import {useStyles} from './styles';
 
 /**

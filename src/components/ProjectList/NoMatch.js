@@ -1,7 +1,7 @@
-import {useTranslation} from 'react-i18next';
 import {Button} from 'common/Button/Button';
 import {EmptyState} from 'common/EmptyState/EmptyState';
 import {useIsNarrow} from 'hooks/useIsNarrow';
+import {useTranslation} from 'hooks/useTranslation';
 import {useStyles} from './styles';
 
 /** `textKey` is 'noSearchMatch' or 'noStatusMatch'. */

@@ -1,10 +1,10 @@
-import {useTranslation} from 'react-i18next';
 import {ScrollView} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Button} from 'common/Button/Button';
 import {Drawing} from 'common/Drawing/Drawing';
 import {EmptyState} from 'common/EmptyState/EmptyState';
 import {buildEmptyIllustration} from 'domain/drawing/buildEmptyIllustration';
+import {useTranslation} from 'hooks/useTranslation';
 import {useStyles} from './styles';
 
 export function NoProjects({onCreate, onImport}) {

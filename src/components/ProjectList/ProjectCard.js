@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Badge} from 'common/Badge/Badge';
 import {StatusBadge} from 'common/Badge/StatusBadge';
@@ -6,6 +5,7 @@ import {Card} from 'common/Card/Card';
 import {Icon} from 'common/Icon/Icon';
 import {Body, Caption, ControlText, Footnote, Heading} from 'common/Text/Text';
 import {useRecentDate} from 'hooks/useRecentDate';
+import {useTranslation} from 'hooks/useTranslation';
 import {useStyles} from './styles';
 import {WarningCountBadge} from './WarningCountBadge';
 

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {Header} from 'common/Header/Header';
 import {IconButton} from 'common/IconButton/IconButton';
 import {QueryState} from 'common/QueryState/QueryState';
@@ -6,6 +5,7 @@ import {Screen} from 'common/Screen/Screen';
 import {useProjectImport} from 'components/Import/useProjectImport';
 import {useIsTablet} from 'hooks/useIsTablet';
 import {useStoreQuery} from 'hooks/useStoreQuery';
+import {useTranslation} from 'hooks/useTranslation';
 import {ROUTES} from 'navigation/routes';
 import {listProjects} from 'store/projects/queries';
 import {CreateButton} from './CreateButton';

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
-import {useTranslation} from 'react-i18next';
 import {ActionSheet} from 'common/ActionSheet/ActionSheet';
 import {isReadOnly} from 'domain/statusTransitions';
+import {useTranslation} from 'hooks/useTranslation';
 import {ROUTES} from 'navigation/routes';
 
 /** Open while `project` is not null. */

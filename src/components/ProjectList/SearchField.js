@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {IconButton} from 'common/IconButton/IconButton';
 import {TextField} from 'common/TextField/TextField';
+import {useTranslation} from 'hooks/useTranslation';
 
 export function SearchField({value, onChange}) {
   const {t} = useTranslation();

@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {ChipGroup} from 'common/Chip/ChipGroup';
+import {useTranslation} from 'hooks/useTranslation';
 import {ALL_STATUSES, STATUS_FILTERS, filterByStatus} from './useStatusFilter';
 
 export function StatusFilter({projects, value, onChange}) {

@@ -1,8 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import {memo, useEffect, useRef, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import {IconButton} from 'common/IconButton/IconButton';
+import {useTranslation} from 'hooks/useTranslation';
 import {ROUTES} from 'navigation/routes';
 import {DeleteAction} from './DeleteAction';
 import {ProjectCard} from './ProjectCard';

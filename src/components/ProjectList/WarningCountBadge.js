@@ -1,6 +1,6 @@
 import {useContext} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Badge} from 'common/Badge/Badge';
+import {useTranslation} from 'hooks/useTranslation';
 import {WarningCountsContext} from './WarningCountsProvider';
 
 export function WarningCountBadge({projectId}) {

@@ -1,8 +1,8 @@
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button} from 'common/Button/Button';
 import {IconButton} from 'common/IconButton/IconButton';
 import {getAlignedOffset} from 'domain/getAlignedOffset';
+import {useTranslation} from 'hooks/useTranslation';
 import {useStyles} from './styles';
 
 export function ElementActions({editor}) {

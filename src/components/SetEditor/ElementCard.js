@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Card} from 'common/Card/Card';
 import {OperationPicker} from 'common/OperationPicker/OperationPicker';
@@ -8,6 +7,7 @@ import {SegmentedControl} from 'common/SegmentedControl/SegmentedControl';
 import {FieldError} from 'common/TextField/FieldError';
 import {hasElementSize} from 'domain/drawing/layOutSet';
 import {ELEMENT_KINDS} from 'domain/enums';
+import {useTranslation} from 'hooks/useTranslation';
 import {ElementActions} from './ElementActions';
 import {useStyles} from './styles';
 import {ELEMENT_FIELDS} from './useSetElements';

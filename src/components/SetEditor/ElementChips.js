@@ -1,9 +1,9 @@
 import {useEffect, useRef} from 'react';
-import {useTranslation} from 'react-i18next';
 import {ScrollView, useWindowDimensions, View} from 'react-native';
 import {Chip} from 'common/Chip/Chip';
 import {IconButton} from 'common/IconButton/IconButton';
 import {hasElementSize} from 'domain/drawing/layOutSet';
+import {useTranslation} from 'hooks/useTranslation';
 import {useStyles} from './styles';
 
 // Add element drops its text when the chips need the room.

@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {Notice} from 'common/Notice/Notice';
+import {useTranslation} from 'hooks/useTranslation';
 import {describeFit} from './describeFit';
 
 export function FitNotices({check}) {

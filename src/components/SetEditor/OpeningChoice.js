@@ -1,9 +1,9 @@
 import {useState} from 'react';
 import {useController} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {BottomSheet} from 'common/BottomSheet/BottomSheet';
 import {ListGroup} from 'common/List/ListGroup';
 import {ListRow} from 'common/List/ListRow';
+import {useTranslation} from 'hooks/useTranslation';
 import {describeOpening} from 'localization/describeOpening';
 import {OpeningOptions} from './OpeningOptions';
 

@@ -1,8 +1,8 @@
-import {useTranslation} from 'react-i18next';
 import {FlatList} from 'react-native';
 import {Icon} from 'common/Icon/Icon';
 import {ListRow} from 'common/List/ListRow';
 import {useLengthFormat} from 'hooks/useLengthFormat';
+import {useTranslation} from 'hooks/useTranslation';
 import {describeOpening} from 'localization/describeOpening';
 import {useStyles} from './styles';
 

@@ -1,9 +1,9 @@
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {ListGroup} from 'common/List/ListGroup';
 import {ListRow} from 'common/List/ListRow';
 import {ToggleRow} from 'common/List/ToggleRow';
 import {FormTextField} from 'common/TextField/FormTextField';
+import {useTranslation} from 'hooks/useTranslation';
 import {useStyles} from './styles';
 
 /** Everything but the elements. `children` follow the name. */

@@ -1,10 +1,10 @@
 import {useMemo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
 import {Drawing} from 'common/Drawing/Drawing';
 import {useDrawingWidth} from 'common/Drawing/useDrawingWidth';
 import {buildSetDrawing} from 'domain/drawing/buildSetDrawing';
 import {useLengthFormat} from 'hooks/useLengthFormat';
+import {useTranslation} from 'hooks/useTranslation';
 import {useStyles} from './styles';
 
 /** The live drawing. A tap on an element is a shortcut for its chip. */

@@ -1,9 +1,9 @@
-import {useTranslation} from 'react-i18next';
 import {Header} from 'common/Header/Header';
 import {QueryState} from 'common/QueryState/QueryState';
 import {Screen} from 'common/Screen/Screen';
 import {isReadOnly} from 'domain/statusTransitions';
 import {useStoreQuery} from 'hooks/useStoreQuery';
+import {useTranslation} from 'hooks/useTranslation';
 import {getProjectOverview} from 'store/projects/contents';
 import {SetForm} from './SetForm';
 

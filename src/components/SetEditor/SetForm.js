@@ -1,7 +1,6 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import {useForm, useWatch} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button} from 'common/Button/Button';
 import {Header} from 'common/Header/Header';
@@ -15,6 +14,7 @@ import {hasElementSize} from 'domain/drawing/layOutSet';
 import {isReadOnly as isProjectReadOnly} from 'domain/statusTransitions';
 import {useIsTablet} from 'hooks/useIsTablet';
 import {useLaserMode} from 'hooks/useLaserMode';
+import {useTranslation} from 'hooks/useTranslation';
 import {DrawingCard} from './DrawingCard';
 import {ElementCard} from './ElementCard';
 import {ElementChips} from './ElementChips';

@@ -1,8 +1,8 @@
-import {useTranslation} from 'react-i18next';
 import {Badge} from 'common/Badge/Badge';
 import {useIsKeypadVisible} from 'common/ReadingInput/useReadingController';
 import {ResultBar} from 'common/ResultBar/ResultBar';
 import {useLengthFormat} from 'hooks/useLengthFormat';
+import {useTranslation} from 'hooks/useTranslation';
 import {describeWarning} from 'localization/describeWarning';
 
 export function SetResultBar({controller, check, frame, units}) {

@@ -1,10 +1,10 @@
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {SidePanel} from 'common/SidePanel/SidePanel';
 import {Body, Label, Title} from 'common/Text/Text';
 import {ValueRow} from 'common/ValueRow/ValueRow';
 import {hasElementSize} from 'domain/drawing/layOutSet';
 import {useLengthFormat} from 'hooks/useLengthFormat';
+import {useTranslation} from 'hooks/useTranslation';
 import {FitNotices} from './FitNotices';
 import {SetDrawing} from './SetDrawing';
 

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Card} from 'common/Card/Card';
 import {OpeningThumbnail} from 'common/Drawing/OpeningThumbnail';
@@ -8,6 +7,7 @@ import {ListRow} from 'common/List/ListRow';
 import {Caption, ControlText, Heading, Label} from 'common/Text/Text';
 import {evaluateOpening} from 'domain/evaluateOpening';
 import {useLengthFormat} from 'hooks/useLengthFormat';
+import {useTranslation} from 'hooks/useTranslation';
 import {describeFit} from './describeFit';
 import {useStyles} from './styles';
 

@@ -1,11 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useConfirm} from 'common/Confirm/useConfirm';
 import {useReadingState} from 'common/ReadingInput/useReadingController';
 import {showToast} from 'common/Toast/showToast';
 import {useDiscardGuard} from 'hooks/useDiscardGuard';
 import {useStore} from 'hooks/useStore';
+import {useTranslation} from 'hooks/useTranslation';
 import {deleteWindowSet, saveWindowSet} from 'store/windowSets/commands';
 import {createNewOpening} from './setDraft';
 

@@ -1,6 +1,5 @@
 import {useState} from 'react';
 import {useController} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {useConfirm} from 'common/Confirm/useConfirm';
 import {useReadingController} from 'common/ReadingInput/useReadingController';
 import {showToast} from 'common/Toast/showToast';
@@ -8,6 +7,7 @@ import {hasElementSize} from 'domain/drawing/layOutSet';
 import {normalizeOperation} from 'domain/drawing/operationRules';
 import {getAlignedOffset} from 'domain/getAlignedOffset';
 import {LIMITS} from 'domain/limits';
+import {useTranslation} from 'hooks/useTranslation';
 import {describeValidation} from 'localization/describeValidation';
 import {NEW_ELEMENT} from './setDraft';
 

@@ -1,11 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppMark} from 'common/AppMark/AppMark';
 import {ListGroup} from 'common/List/ListGroup';
 import {ListRow} from 'common/List/ListRow';
 import {BodyStrong, Caption} from 'common/Text/Text';
+import {useTranslation} from 'hooks/useTranslation';
 import {ROUTES} from 'navigation/routes';
 import {version} from '../../../package.json';
 import {PrivacySheet} from './PrivacySheet';

@@ -1,7 +1,7 @@
-import {useTranslation} from 'react-i18next';
 import {ListGroup} from 'common/List/ListGroup';
 import {BackupRows} from 'components/Backup/BackupRows';
 import {SyncSettings} from 'components/Sync/SyncSettings';
+import {useTranslation} from 'hooks/useTranslation';
 import {Section} from './Section';
 
 export function DataSection() {

@@ -1,8 +1,8 @@
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {BottomSheet} from 'common/BottomSheet/BottomSheet';
 import {Icon} from 'common/Icon/Icon';
 import {Body, BodyStrong} from 'common/Text/Text';
+import {useTranslation} from 'hooks/useTranslation';
 import {styles} from './styles';
 
 const TOPIC_ICONS = {

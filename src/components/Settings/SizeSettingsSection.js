@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {Button} from 'common/Button/Button';
 import {useConfirm} from 'common/Confirm/useConfirm';
 import {
@@ -8,6 +7,7 @@ import {
 import {SizeRulesFields} from 'common/SizeRulesFields/SizeRulesFields';
 import {Caption} from 'common/Text/Text';
 import {DEFAULT_SIZE_SETTINGS} from 'domain/sizeRules';
+import {useTranslation} from 'hooks/useTranslation';
 import {hasSameSizeSettings} from './sizeSettingFields';
 import {styles} from './styles';
 

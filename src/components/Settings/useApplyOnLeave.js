@@ -1,11 +1,11 @@
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useRef} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useConfirm} from 'common/Confirm/useConfirm';
 import {useIsKeypadVisible} from 'common/ReadingInput/useReadingController';
 import {showErrorToast, showToast} from 'common/Toast/showToast';
 import {getDiscardRequest} from 'hooks/useDiscardGuard';
 import {useStore} from 'hooks/useStore';
+import {useTranslation} from 'hooks/useTranslation';
 import {
   applySizeSettings,
   countProjectsWithOtherSizeRules,

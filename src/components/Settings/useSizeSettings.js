@@ -1,10 +1,10 @@
 import {useRef, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useReadingController} from 'common/ReadingInput/useReadingController';
 import {THRESHOLD_RULES} from 'common/SizeRulesFields/ruleGroups';
 import {showErrorToast} from 'common/Toast/showToast';
 import {useSettings} from 'hooks/useSettings';
 import {useStore} from 'hooks/useStore';
+import {useTranslation} from 'hooks/useTranslation';
 import {updateSettings} from 'store/settings/commands';
 import {hasSameSizeSettings, SIZE_SETTING_FIELDS} from './sizeSettingFields';
 

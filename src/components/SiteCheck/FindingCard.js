@@ -1,9 +1,9 @@
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {OpeningThumbnail} from 'common/Drawing/OpeningThumbnail';
 import {BodyStrong, Footnote} from 'common/Text/Text';
 import {useLengthFormat} from 'hooks/useLengthFormat';
+import {useTranslation} from 'hooks/useTranslation';
 import {describeOpening} from 'localization/describeOpening';
 import {describeHint, describeWarning} from 'localization/describeWarning';
 import {FindingRow} from './FindingRow';

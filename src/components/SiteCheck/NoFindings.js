@@ -1,9 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button} from 'common/Button/Button';
 import {EmptyState} from 'common/EmptyState/EmptyState';
 import {Icon} from 'common/Icon/Icon';
+import {useTranslation} from 'hooks/useTranslation';
 import {useStyles} from './styles';
 
 export function NoFindings({openingCount}) {

@@ -1,7 +1,7 @@
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Badge} from 'common/Badge/Badge';
 import {Caption, Heading} from 'common/Text/Text';
+import {useTranslation} from 'hooks/useTranslation';
 import {useStyles} from './styles';
 
 export function SectionTitle({section: {key, findingCount}}) {

@@ -11,6 +11,7 @@ import {ServicesContext} from 'hooks/useServices';
 import {ThemeProvider} from 'theme/ThemeProvider';
 import {RecoveryScreen} from './RecoveryScreen';
 import {StartupGate} from './StartupGate';
+import {TranslationProvider} from './TranslationProvider';
 
 /** Everything that a screen needs apart from navigation. */
 export function AppProviders({services, children}) {
@@ -20,12 +21,14 @@ export function AppProviders({services, children}) {
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <KeyboardProvider>
             <ThemeProvider>
-              <StartupGate>
-                <ErrorBoundary FallbackComponent={RecoveryScreen}>
-                  <SyncProvider>{children}</SyncProvider>
-                </ErrorBoundary>
-              </StartupGate>
-              <ToastHost />
+              <TranslationProvider>
+                <StartupGate>
+                  <ErrorBoundary FallbackComponent={RecoveryScreen}>
+                    <SyncProvider>{children}</SyncProvider>
+                  </ErrorBoundary>
+                </StartupGate>
+                <ToastHost />
+              </TranslationProvider>
             </ThemeProvider>
           </KeyboardProvider>
         </SafeAreaProvider>

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {ScrollView} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Button} from 'common/Button/Button';
@@ -6,6 +5,7 @@ import {EmptyState} from 'common/EmptyState/EmptyState';
 import {Screen} from 'common/Screen/Screen';
 import {Footnote} from 'common/Text/Text';
 import {useAnnouncement} from 'hooks/useAnnouncement';
+import {useTranslation} from 'hooks/useTranslation';
 import {styles} from './styles';
 
 /** Shows the technical message too, because the app sends no crash report. */

@@ -1,4 +1,4 @@
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from 'hooks/useTranslation';
 import {FailureScreen} from './FailureScreen';
 
 /** Replaces the navigator after a rendering error. A reset remounts it at the project list. */

@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {AppError} from 'domain/AppError';
+import {useTranslation} from 'hooks/useTranslation';
 import {describeError} from 'localization/describeError';
 import {FailureScreen} from './FailureScreen';
 

@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {useConfirm} from 'common/Confirm/useConfirm';
 import {ListRow} from 'common/List/ListRow';
+import {useTranslation} from 'hooks/useTranslation';
 
 export function AccountChangeRow({onAccept}) {
   const {t} = useTranslation();

@@ -1,7 +1,7 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {ListRow} from 'common/List/ListRow';
 import {useStoreQuery} from 'hooks/useStoreQuery';
+import {useTranslation} from 'hooks/useTranslation';
 import {listConflictedOpenings} from 'store/sync/conflicts';
 import {ConflictListSheet} from './ConflictListSheet';
 

@@ -1,8 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
-import {useTranslation} from 'react-i18next';
 import {BottomSheet} from 'common/BottomSheet/BottomSheet';
 import {ListGroup} from 'common/List/ListGroup';
 import {ListRow} from 'common/List/ListRow';
+import {useTranslation} from 'hooks/useTranslation';
 import {ROUTES} from 'navigation/routes';
 
 export function ConflictListSheet({openings, isVisible, onClose}) {

@@ -1,9 +1,9 @@
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {BottomSheet} from 'common/BottomSheet/BottomSheet';
 import {Button} from 'common/Button/Button';
 import {Notice} from 'common/Notice/Notice';
 import {Caption} from 'common/Text/Text';
+import {useTranslation} from 'hooks/useTranslation';
 import {formatDateTime} from 'localization/formatDate';
 import {useStyles} from './styles';
 

@@ -1,8 +1,8 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {isReadOnly} from 'domain/statusTransitions';
 import {useLengthFormat} from 'hooks/useLengthFormat';
 import {useStore} from 'hooks/useStore';
+import {useTranslation} from 'hooks/useTranslation';
 import {resolveConflict, restoreWindowSet} from 'store/sync/conflicts';
 import {ConflictSheet} from './ConflictSheet';
 import {VersionChoice} from './VersionChoice';

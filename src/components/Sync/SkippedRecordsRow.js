@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {useConfirm} from 'common/Confirm/useConfirm';
 import {ListRow} from 'common/List/ListRow';
+import {useTranslation} from 'hooks/useTranslation';
 
 /** `counts` maps each reason for skipping a record to the number of records. */
 export function SkippedRecordsRow({counts, onDismiss}) {

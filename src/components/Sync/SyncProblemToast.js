@@ -1,6 +1,6 @@
 import {useEffect, useRef} from 'react';
-import {useTranslation} from 'react-i18next';
 import {showToast} from 'common/Toast/showToast';
+import {useTranslation} from 'hooks/useTranslation';
 import {useSync} from './useSync';
 
 // These do not pass by themselves, and the user may never open Settings.

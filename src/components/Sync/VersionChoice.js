@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Label} from 'common/Text/Text';
+import {useTranslation} from 'hooks/useTranslation';
 import {useStyles} from './styles';
 import {VersionOption} from './VersionOption';
 

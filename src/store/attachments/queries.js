@@ -1,13 +1,8 @@
 import {markDownloads} from '../files/markDownloads';
 import {attachmentTable} from './table';
 
-export async function getAttachment(store, attachmentId) {
-  const [attachment] = await attachmentTable.selectRecords(
-    store,
-    'WHERE id = ?',
-    [attachmentId],
-  );
-  return attachment ?? null;
+export function getAttachment(store, attachmentId) {
+  return attachmentTable.selectRecord(store, attachmentId);
 }
 
 /** Returns the opening's attachments, oldest first, each with `isDownloading`. */

@@ -32,11 +32,8 @@ export async function listOpeningLabels(store, projectId) {
   return applyStoredOrder(store, projectId, rows);
 }
 
-export async function getOpening(store, openingId) {
-  const [opening] = await openingTable.selectRecords(store, 'WHERE id = ?', [
-    openingId,
-  ]);
-  return opening ?? null;
+export function getOpening(store, openingId) {
+  return openingTable.selectRecord(store, openingId);
 }
 
 /** Returns the opening, or throws if it is missing or its project is Closed. */

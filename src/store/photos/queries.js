@@ -3,11 +3,8 @@ import {getOpening} from '../openings/queries';
 import {getProject} from '../projects/queries';
 import {photoTable} from './table';
 
-export async function getPhoto(store, photoId) {
-  const [photo] = await photoTable.selectRecords(store, 'WHERE id = ?', [
-    photoId,
-  ]);
-  return photo ?? null;
+export function getPhoto(store, photoId) {
+  return photoTable.selectRecord(store, photoId);
 }
 
 export async function countPhotos(store, openingId) {

@@ -24,11 +24,8 @@ export async function listProjects(store) {
   return rows.map(projectTable.parseRow);
 }
 
-export async function getProject(store, projectId) {
-  const [project] = await projectTable.selectRecords(store, 'WHERE id = ?', [
-    projectId,
-  ]);
-  return project ?? null;
+export function getProject(store, projectId) {
+  return projectTable.selectRecord(store, projectId);
 }
 
 /** Returns the project, or throws if it is missing or Closed. */

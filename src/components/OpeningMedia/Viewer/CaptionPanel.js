@@ -1,6 +1,6 @@
 import {useContext} from 'react';
-import {useTranslation} from 'react-i18next';
 import {FormTextField} from 'common/TextField/FormTextField';
+import {useTranslation} from 'hooks/useTranslation';
 import {ViewerContext} from './ViewerContext';
 import {ViewerPanel} from './ViewerPanel';
 

@@ -1,8 +1,8 @@
 import {useContext} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Caption, Heading} from 'common/Text/Text';
 import {useAnnouncement} from 'hooks/useAnnouncement';
+import {useTranslation} from 'hooks/useTranslation';
 import {ViewerContext} from './ViewerContext';
 import {ViewerPanel} from './ViewerPanel';
 
