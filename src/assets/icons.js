@@ -67,6 +67,7 @@ import UploadIcon from './icons/upload.svg';
 import XIcon from './icons/x.svg';
 
 // Keys are the Lucide icon names.
+// Lucide icons, each merged into one path with SVGO: every SVG element is a view.
 export const ICONS = {
   'arrow-down': ArrowDownIcon,
   'arrow-left': ArrowLeftIcon,
