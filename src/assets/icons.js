@@ -66,8 +66,8 @@ import Undo2Icon from './icons/undo-2.svg';
 import UploadIcon from './icons/upload.svg';
 import XIcon from './icons/x.svg';
 
-// Keys are the Lucide icon names.
-// Lucide icons, each merged into one path with SVGO: every SVG element is a view.
+// Keys are the Lucide icon names. Each file is merged into one path with SVGO,
+// because every SVG element is a native view.
 export const ICONS = {
   'arrow-down': ArrowDownIcon,
   'arrow-left': ArrowLeftIcon,

@@ -4,10 +4,15 @@
  * than a value per cell. json_group_array keeps the subquery's order.
  */
 export async function queryAsJson(store, {sql, columns, params}) {
-  const pairs = columns.map(column => `'${column}', ${column}`).join(', ');
   const [{rowsJson}] = await store.query(
-    `SELECT json_group_array(json_object(${pairs})) AS rowsJson FROM (${sql})`,
+    `SELECT json_group_array(json_array(${columns.join(', ')})) AS rowsJson FROM (${sql})`,
     params,
   );
-  return JSON.parse(rowsJson);
+  return JSON.parse(rowsJson).map(values => {
+    const row = {};
+    columns.forEach((column, index) => {
+      row[column] = values[index];
+    });
+    return row;
+  });
 }

@@ -51,7 +51,7 @@ export function ResultBar({
               maxFontSizeMultiplier={isNarrow ? 1 : 1.3}>
               {sizeText}
               {Boolean(units) && (
-                <Caption color="textMutedOnInverse"> {units}</Caption>
+                <Caption color="textMutedOnInverse">{` ${units}`}</Caption>
               )}
             </SizeText>
           </View>

@@ -1,23 +1,28 @@
 import {useDeferredValue, useMemo} from 'react';
-import {useWatch} from 'react-hook-form';
 import {useActiveField} from 'common/ReadingInput/useReadingController';
-import {evaluateOpening} from 'domain/evaluateOpening';
-import {findReadingHints} from 'domain/findHints';
-import {READING_FIELDS} from 'domain/readingFields';
 import {useStoreQuery} from 'hooks/useStoreQuery';
 import {getWindowSet} from 'store/windowSets/queries';
-import {DeferredResultContext, OpeningResultContext} from './useOpeningResult';
+import {
+  DeferredResultContext,
+  OpeningSourcesContext,
+  useOpeningResult,
+} from './useOpeningResult';
 
-const WATCHED_FIELDS = [
-  ...READING_FIELDS,
-  'type',
-  'operation',
-  'hingeSide',
-  'direction',
-  'copiedFields',
-];
+function DeferredResultProvider({controller, children}) {
+  const result = useOpeningResult();
+  const activeField = useActiveField(controller);
+  const value = useMemo(
+    () => ({...result, activeField}),
+    [result, activeField],
+  );
+  return (
+    <DeferredResultContext value={useDeferredValue(value)}>
+      {children}
+    </DeferredResultContext>
+  );
+}
 
-/** Evaluates the form's readings, and re-renders only the parts that show them. */
+/** Serves the hooks in useOpeningResult.js. */
 export function OpeningResultProvider({
   control,
   controller,
@@ -25,33 +30,16 @@ export function OpeningResultProvider({
   openingId,
   children,
 }) {
-  const values = useWatch({control, name: WATCHED_FIELDS});
   const {data: windowSet = null} = useStoreQuery(getWindowSet, openingId);
-
-  const result = useMemo(() => {
-    const opening = Object.fromEntries(
-      WATCHED_FIELDS.map((name, index) => [name, values[index]]),
-    );
-    const evaluation = evaluateOpening(opening, project, windowSet);
-    const hints = findReadingHints({
-      opening,
-      windowSet,
-      evaluation,
-      sizeRules: project,
-    });
-    return {opening, project, windowSet, evaluation, hints};
-  }, [values, project, windowSet]);
-
-  const activeField = useActiveField(controller);
-  const deferredResult = useDeferredValue(
-    useMemo(() => ({...result, activeField}), [result, activeField]),
+  const sources = useMemo(
+    () => ({control, project, windowSet}),
+    [control, project, windowSet],
   );
-
   return (
-    <OpeningResultContext value={result}>
-      <DeferredResultContext value={deferredResult}>
+    <OpeningSourcesContext value={sources}>
+      <DeferredResultProvider controller={controller}>
         {children}
-      </DeferredResultContext>
-    </OpeningResultContext>
+      </DeferredResultProvider>
+    </OpeningSourcesContext>
   );
 }

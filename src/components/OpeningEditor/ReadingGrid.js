@@ -9,7 +9,7 @@ import {
 import {getWarnedFields} from './getWarnedFields';
 import {ReadingGroup} from './ReadingGroup';
 import {useStyles} from './styles';
-import {useOpeningResult} from './useOpeningResult';
+import {useDeferredResult} from './useOpeningResult';
 
 const OTHER_FIELDS = [...DIAGONAL_FIELDS, 'depth', 'sillHeight'];
 
@@ -19,7 +19,7 @@ export const ReadingGrid = memo(function ReadingGrid({
   style,
 }) {
   const styles = useStyles();
-  const {opening, project, evaluation} = useOpeningResult();
+  const {opening, project, evaluation} = useDeferredResult();
   const warnedFields = getWarnedFields(evaluation);
 
   function describeField(field, smallestMm) {
@@ -27,7 +27,6 @@ export const ReadingGrid = memo(function ReadingGrid({
     const isWarned = valueMm !== null && warnedFields.includes(field);
     return {
       field,
-      valueMm,
       isCopied: opening.copiedFields.includes(field),
       isSmallest: valueMm === smallestMm,
       tone: isWarned ? (evaluation.hasError ? 'error' : 'warning') : undefined,

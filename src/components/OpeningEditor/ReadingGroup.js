@@ -1,9 +1,9 @@
 import {dequal} from 'dequal';
 import {memo} from 'react';
 import {View, useWindowDimensions} from 'react-native';
-import {ReadingField} from 'common/ReadingInput/ReadingField';
 import {SectionHeader} from 'common/SectionHeader/SectionHeader';
 import {useTranslation} from 'hooks/useTranslation';
+import {OpeningReadingField} from './OpeningReadingField';
 import {useStyles} from './styles';
 
 // Two fields with five digits each, at the default text size.
@@ -48,14 +48,14 @@ export const ReadingGroup = memo(function ReadingGroup({
       <View style={styles.clusters}>
         {clusters.map((cluster, index) => (
           <View key={index} style={[styles.fieldRow, styles.fill, {minWidth}]}>
-            {cluster.map(({field, valueMm, tone, ...marks}) => (
-              <ReadingField
+            {cluster.map(({field, tone, ...marks}) => (
+              <OpeningReadingField
                 key={field}
                 controller={controller}
                 field={field}
                 label={t(`opening.shortFields.${field}`)}
                 accessibleName={t(`fields.${field}`)}
-                valueMm={valueMm}
+
                 units={units}
                 tone={tone}
                 tag={getTagKey(marks) && t(getTagKey(marks))}
