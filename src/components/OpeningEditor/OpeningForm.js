@@ -1,4 +1,4 @@
-import {useDeferredValue, useEffect, useEffectEvent, useRef} from 'react';
+import {useEffect, useEffectEvent} from 'react';
 import {View} from 'react-native';
 import {Header} from 'common/Header/Header';
 import {QueryState} from 'common/QueryState/QueryState';
@@ -24,6 +24,9 @@ import {useStyles} from './styles';
 import {useOpeningForm} from './useOpeningForm';
 import {useOpeningNavigation} from './useOpeningNavigation';
 import {useOpeningReadings} from './useOpeningReadings';
+import {useSectionScroll} from './useSectionScroll';
+
+const SECTION_BY_FIELD = {label: 'details', photos: 'media'};
 
 /** One visit to one opening. */
 export function OpeningForm({project, draft, onLoadOpening}) {
@@ -49,26 +52,18 @@ export function OpeningForm({project, draft, onLoadOpening}) {
     onLoadOpening,
   });
 
-  // The sections under the grid render after the first frame, unless the editor
-  // opens on one of them.
-  const areSectionsReady = useDeferredValue(true, Boolean(draft.focusField));
-  const scrollViewRef = useRef(null);
-  const detailsRef = useRef(null);
-  const mediaRef = useRef(null);
+  const {areSectionsReady, showSection, scrollViewRef, detailsRef, mediaRef} =
+    useSectionScroll(SECTION_BY_FIELD[draft.focusField]);
 
   function showDetails() {
     controller.hideKeypad();
-    scrollViewRef.current.scrollToView(detailsRef.current);
+    showSection('details');
   }
 
   const focusInitialField = useEffectEvent(() => {
     const isMeasuring = draft.isNew && isLaserMode;
     const field = draft.focusField ?? (isMeasuring ? READING_FIELDS[0] : null);
-    if (field === 'label') {
-      scrollViewRef.current.scrollToView(detailsRef.current);
-    } else if (field === 'photos') {
-      scrollViewRef.current.scrollToView(mediaRef.current);
-    } else if (field && !isReadOnly) {
+    if (READING_FIELDS.includes(field) && !isReadOnly) {
       controller.focusField(field);
     }
   });

@@ -7,14 +7,15 @@ import {useAnnouncement} from 'hooks/useAnnouncement';
 import {useLengthFormat} from 'hooks/useLengthFormat';
 import {useTranslation} from 'hooks/useTranslation';
 import {describeResult} from './describeResult';
+import {FrameSizeText} from './FrameSizeText';
 import {ResultActions} from './ResultActions';
 import {ResultDetails} from './ResultDetails';
-import {useOpeningResult} from './useOpeningResult';
+import {useDeferredResult} from './useOpeningResult';
 
 /** A phone's result bar, and the sheet with the details that it opens. */
 export function ResultSummary({controller, onNextOpening}) {
   const {t} = useTranslation();
-  const result = useOpeningResult();
+  const result = useDeferredResult();
   const lengthFormat = useLengthFormat(result.project.units);
   const isKeypadVisible = useIsKeypadVisible(controller);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
@@ -26,6 +27,7 @@ export function ResultSummary({controller, onNextOpening}) {
       <ResultBar
         title={t('sizes.recommendedFrame')}
         {...summary}
+        sizeText={<FrameSizeText />}
         badge={<WarningBadge evaluation={result.evaluation} />}
         isAboveKeypad={isKeypadVisible}
         onPress={() => setIsSheetVisible(true)}>
