@@ -57,7 +57,7 @@ export function createFakeDatabase({loadSqlJs, disk, initialBytes, onWrite}) {
   async function openConnection() {
     const {Database} = await loadSqlJs();
     // sql.js takes ownership of the array that it is given.
-    connection = new Database(initialBytes && Uint8Array.from(initialBytes));
+    connection = new Database(initialBytes && new Uint8Array(initialBytes));
     connection.run('PRAGMA foreign_keys = ON');
   }
 
