@@ -2,7 +2,7 @@ import {memo} from 'react';
 import {View} from 'react-native';
 import {Icon} from 'common/Icon/Icon';
 import {Label} from 'common/Text/Text';
-import {useTheme} from 'theme/useTheme';
+import {useTintStyles} from 'theme/tones';
 import {styles} from './styles';
 
 /** `accessibleName` replaces a label that needs its icon, such as "2" for "2 warnings". */
@@ -13,7 +13,7 @@ export const Badge = memo(function BadgeView({
   accessibleName,
   style,
 }) {
-  const {colors} = useTheme();
+  const tintStyles = useTintStyles();
   const color = `${tone}Text`;
   const namedProps = accessibleName && {
     accessible: true,
@@ -21,9 +21,7 @@ export const Badge = memo(function BadgeView({
     'aria-label': accessibleName,
   };
   return (
-    <View
-      {...namedProps}
-      style={[styles.badge, {backgroundColor: colors[`${tone}Tint`]}, style]}>
+    <View {...namedProps} style={[styles.badge, tintStyles[tone], style]}>
       {icon && <Icon name={icon} size={14} color={color} />}
       <Label color={color} numberOfLines={1} style={styles.label}>
         {label}

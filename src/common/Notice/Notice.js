@@ -5,6 +5,7 @@ import {Caption, ControlText} from 'common/Text/Text';
 import {Touchable} from 'common/Touchable/Touchable';
 import {useAnnouncement} from 'hooks/useAnnouncement';
 import {attachUnits} from 'localization/attachUnits';
+import {useTintStyles} from 'theme/tones';
 import {useTheme} from 'theme/useTheme';
 import {styles} from './styles';
 
@@ -30,6 +31,7 @@ export function Notice({
   style,
 }) {
   const {colors} = useTheme();
+  const tintStyles = useTintStyles();
   useAnnouncement(
     isAnnounced ? [title, detail].filter(Boolean).join('\n') : null,
   );
@@ -42,7 +44,7 @@ export function Notice({
   return (
     <Container
       {...containerProps}
-      style={[styles.notice, {backgroundColor: colors[`${tone}Tint`]}, style]}>
+      style={[styles.notice, tintStyles[tone], style]}>
       <View style={styles.content}>
         <View style={styles.message}>
           <Icon name={icon} color={color} />
