@@ -32,7 +32,6 @@ export function ProjectGrid({ref, projects, emptyState}) {
       <View style={[styles.cell, {width: `${100 / columnCount}%`}]}>
         <SwipeableProjectCard
           {...project}
-
           onOpenMenu={setMenuProject}
           onDelete={requestDeletion}
         />

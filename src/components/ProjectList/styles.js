@@ -3,6 +3,7 @@ import {createThemedStyles} from 'theme/createThemedStyles';
 const CREATE_BUTTON_SIZE = 60;
 const CELL_PADDING = 6;
 
+export const DELETE_ACTION_WIDTH = 104;
 export const CREATE_BUTTON_CLEARANCE = CREATE_BUTTON_SIZE + 24;
 
 export const useStyles = createThemedStyles(
@@ -29,10 +30,14 @@ export const useStyles = createThemedStyles(
       boxShadow: `0 4px 12px ${colors.shadow}`,
     },
 
-    swipeable: {flexGrow: 1},
-    deleteSlot: {width: 104, paddingLeft: spacing.sm},
+    swipeArea: {flexGrow: 1, overflow: 'hidden'},
+    slidingCard: {flexGrow: 1},
     deleteButton: {
-      flex: 1,
+      position: 'absolute',
+      top: 0,
+      right: 0,
+      bottom: 0,
+      width: DELETE_ACTION_WIDTH - spacing.sm,
       alignItems: 'center',
       justifyContent: 'center',
       gap: spacing.xs,
