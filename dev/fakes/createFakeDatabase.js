@@ -1,4 +1,5 @@
 const BINDABLE_TYPES = ['string', 'number', 'boolean'];
+const READ_STATEMENT = /^\s*(SELECT\b|WITH\b|PRAGMA \w+$)/i;
 
 function assertBindable(params, sql) {
   params.forEach((value, index) => {
@@ -25,9 +26,16 @@ function runStatement(connection, sql, params = []) {
   try {
     assertSingleStatement(statement, sql);
     statement.bind(params);
+    // getAsObject would decode the column names again for each row.
+    const columns = statement.getColumnNames();
     const rows = [];
     while (statement.step()) {
-      rows.push(statement.getAsObject());
+      const values = statement.get();
+      rows.push(
+        Object.fromEntries(
+          columns.map((column, index) => [column, values[index]]),
+        ),
+      );
     }
     return rows;
   } finally {
@@ -88,7 +96,7 @@ export function createFakeDatabase({loadSqlJs, disk, initialBytes, onWrite}) {
 
     async query(sql, params) {
       const rows = runOnDisk(() => runStatement(connection, sql, params));
-      if (!/^\s*(SELECT|WITH)\b/i.test(sql)) {
+      if (!READ_STATEMENT.test(sql)) {
         onWrite?.();
       }
       return rows;

@@ -8,8 +8,10 @@ export async function queryAsJson(store, {sql, columns, params}) {
     `SELECT json_group_array(json_array(${columns.join(', ')})) AS rowsJson FROM (${sql})`,
     params,
   );
+  // A copy has its final shape at once. Adding 25 keys to {} makes a hash table.
+  const emptyRow = Object.fromEntries(columns.map(column => [column, null]));
   return JSON.parse(rowsJson).map(values => {
-    const row = {};
+    const row = {...emptyRow};
     columns.forEach((column, index) => {
       row[column] = values[index];
     });
