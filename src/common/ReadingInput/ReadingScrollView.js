@@ -1,7 +1,7 @@
 import {useEffect, useEffectEvent, useImperativeHandle, useRef} from 'react';
 import {View} from 'react-native';
 import {FormScrollView} from 'common/FormScrollView/FormScrollView';
-import {SINK_FIELD} from './createReadingController';
+import {SINK_FIELD} from './readingState';
 import {useStyles} from './styles';
 
 // Around the input, for the field's label above and its border below.

@@ -2,8 +2,8 @@ import {useIsFocused} from '@react-navigation/native';
 import {useEffect} from 'react';
 import {Platform, TextInput} from 'react-native';
 import {useTranslation} from 'hooks/useTranslation';
-import {SINK_FIELD} from './createReadingController';
 import {MeterTextInput} from './MeterTextInput';
+import {SINK_FIELD} from './readingState';
 import {useStyles} from './styles';
 import {useReadingState} from './useReadingController';
 

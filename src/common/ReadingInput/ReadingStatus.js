@@ -1,42 +1,9 @@
-import {View} from 'react-native';
-import {Caption} from 'common/Text/Text';
-import {useAnnouncement} from 'hooks/useAnnouncement';
-import {useLengthFormat} from 'hooks/useLengthFormat';
-import {useTranslation} from 'hooks/useTranslation';
-import {attachUnits} from 'localization/attachUnits';
-import {describeReadingStatus} from './describeReadingStatus';
-import {StatusAction} from './StatusAction';
-import {useStyles} from './styles';
-import {useActiveField, useReadingState} from './useReadingController';
+import {useDeferredValue} from 'react';
+import {StatusLine} from './StatusLine';
+import {useReadingState} from './useReadingController';
 
-/** The value that pending text will store, or what happened to the last reading. */
+/** Deferred, so that a meter's burst of keys renders the line once, after the value. */
 export function ReadingStatus({controller}) {
-  const {t} = useTranslation();
-  const styles = useStyles();
-  const lengthFormat = useLengthFormat(controller.getOptions().units);
-  const activeField = useActiveField(controller);
-  useReadingState(controller, state => state);
-
-  const status = describeReadingStatus(t, {
-    controller,
-    activeField,
-    lengthFormat,
-  });
-  useAnnouncement(status?.isPreview ? null : status?.text);
-  if (!status) {
-    return null;
-  }
-  const isError = status.color === 'errorText';
-  return (
-    <View style={[styles.status, isError && styles.errorStatus]}>
-      <Caption
-        color={status.color}
-        numberOfLines={3}
-        maxFontSizeMultiplier={1.3}
-        style={styles.statusText}>
-        {attachUnits(status.text)}
-      </Caption>
-      <StatusAction controller={controller} />
-    </View>
-  );
+  const state = useReadingState(controller, currentState => currentState);
+  return <StatusLine controller={controller} state={useDeferredValue(state)} />;
 }

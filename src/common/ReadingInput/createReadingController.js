@@ -1,8 +1,6 @@
 import {createKeyboardBuffer} from './createKeyboardBuffer';
 import {parsePendingText} from './parsePendingText';
-
-/** The hidden input that holds the focus when no field should take a reading. */
-export const SINK_FIELD = 'sink';
+import {SINK_FIELD, selectPending} from './readingState';
 
 // The next field's focus event follows a blur within this time.
 const BLUR_DELAY_MS = 80;
@@ -20,27 +18,20 @@ export function createReadingController(getOptions) {
   const leavingFields = new Set();
   let blurTimer;
   let state = {
-    activeField: null,
+    activeField: getOptions().initialField ?? null,
     keypadText: '',
+    meterText: '',
     message: null,
     history: [],
     refusalCount: 0,
   };
 
   function setState(changes) {
-    state = {...state, ...changes};
+    state = {...state, ...changes, meterText: buffer.getPendingText().trim()};
     listeners.forEach(listener => listener());
   }
 
-  function getPending() {
-    const text = state.keypadText || buffer.getPendingText().trim();
-    return text ? {text, isFromKeypad: Boolean(state.keypadText)} : null;
-  }
-
-  function parsePending(pending) {
-    const {getKind, units} = getOptions();
-    return parsePendingText(pending, {kind: getKind(state.activeField), units});
-  }
+  const getPending = () => selectPending(state);
 
   function storeValue(field, valueMm, details) {
     const {getValue, onCommit, haptics} = getOptions();
@@ -76,7 +67,8 @@ export function createReadingController(getOptions) {
       refuse({type: 'ignored'});
       return 'empty';
     }
-    const result = parsePending(pending);
+    const {getKind, units} = getOptions();
+    const result = parsePendingText(pending, {kind: getKind(field), units});
     if (result.error) {
       refuse({type: 'refused', field, ...pending, ...result});
       return 'refused';
@@ -205,8 +197,6 @@ export function createReadingController(getOptions) {
   return {
     getState: () => state,
     getOptions,
-    getPending,
-    parsePending,
     getInputText: buffer.getInputText,
     getInput: field => inputs.get(field),
     subscribe(listener) {

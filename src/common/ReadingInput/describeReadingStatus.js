@@ -1,3 +1,6 @@
+import {parsePendingText} from './parsePendingText';
+import {selectActiveField, selectPending} from './readingState';
+
 /** Returns the text for a parser error: the spec's message, or the valid range. */
 export function describeRefusal(t, {error, minMm, maxMm}, lengthFormat) {
   return error === 'unparseable'
@@ -24,16 +27,17 @@ function describeStored(t, message, {label, formatLengthWithUnit}) {
 }
 
 /** Returns `{text, color}` for the line above the keypad, or null. */
-export function describeReadingStatus(
-  t,
-  {controller, activeField, lengthFormat},
-) {
-  const {getLabel} = controller.getOptions();
-  const {message} = controller.getState();
-  const pending = activeField && controller.getPending();
+export function describeReadingStatus(t, {state, options, lengthFormat}) {
+  const {getLabel, getKind, units} = options;
+  const {message} = state;
+  const activeField = selectActiveField(state);
+  const pending = activeField && selectPending(state);
 
   if (pending) {
-    const {valueMm, error} = controller.parsePending(pending);
+    const {valueMm, error} = parsePendingText(pending, {
+      kind: getKind(activeField),
+      units,
+    });
     if (!error) {
       const text = `= ${lengthFormat.formatLengthWithUnit(valueMm)}`;
       return {text, color: 'text', isPreview: true};
@@ -54,7 +58,7 @@ export function describeReadingStatus(
   if (!activeField) {
     return null;
   }
-  const prompt = {label: getLabel(activeField), units: lengthFormat.units};
+  const prompt = {label: getLabel(activeField), units};
   return {
     text: t('readingInput.prompt', prompt),
     color: 'textMuted',

@@ -6,7 +6,8 @@ import {
   useSyncExternalStore,
 } from 'react';
 import {useServices} from 'hooks/useServices';
-import {SINK_FIELD, createReadingController} from './createReadingController';
+import {createReadingController} from './createReadingController';
+import {selectActiveField, selectPending} from './readingState';
 
 const getDefaultKind = () => 'reading';
 
@@ -14,6 +15,7 @@ const getDefaultKind = () => 'reading';
  * Returns the controller that a screen's ReadingFields and ReadingDock share.
  *
  * - `fields`: the field names, in the order of Next and of Laser mode
+ * - `initialField`: the field that has the focus when the screen opens, if any
  * - `units`: 'mm' or 'cm'
  * - `isLaserMode`: whether Enter moves the focus on
  * - `getValue(field)`: the current value in mm, or null
@@ -37,7 +39,13 @@ export function useReadingController(givenOptions) {
   const [controller] = useState(() =>
     createReadingController(() => optionsRef.current),
   );
-  useEffect(() => controller.dispose, [controller]);
+  useEffect(() => {
+    const {initialField} = controller.getOptions();
+    if (initialField) {
+      controller.focusField(initialField);
+    }
+    return controller.dispose;
+  }, [controller]);
   return controller;
 }
 
@@ -48,10 +56,6 @@ export function useReadingState(controller, select) {
   );
 }
 
-const selectActiveField = ({activeField}) =>
-  activeField === SINK_FIELD ? null : activeField;
-
-/** Returns the field that takes the next reading, or null. */
 export function useActiveField(controller) {
   return useReadingState(controller, selectActiveField);
 }
@@ -62,4 +66,8 @@ export function useIsKeypadVisible(controller) {
     controller,
     state => selectActiveField(state) !== null,
   );
+}
+
+export function useHasPendingText(controller) {
+  return useReadingState(controller, state => selectPending(state) !== null);
 }

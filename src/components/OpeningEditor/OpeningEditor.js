@@ -1,6 +1,4 @@
-import {Header} from 'common/Header/Header';
-import {QueryState} from 'common/QueryState/QueryState';
-import {Screen} from 'common/Screen/Screen';
+import {QueryScreen} from 'common/QueryState/QueryScreen';
 import {useStoreQuery} from 'hooks/useStoreQuery';
 import {useTranslation} from 'hooks/useTranslation';
 import {getProject} from 'store/projects/queries';
@@ -14,13 +12,10 @@ export function OpeningEditor({route}) {
 
   if (!projectQuery.data || !draftQuery.data) {
     return (
-      <Screen>
-        <Header />
-        <QueryState
-          query={projectQuery.data ? draftQuery : projectQuery}
-          notFoundTitle={t('opening.notFound')}
-        />
-      </Screen>
+      <QueryScreen
+        query={projectQuery.data ? draftQuery : projectQuery}
+        notFoundTitle={t('opening.notFound')}
+      />
     );
   }
   return (

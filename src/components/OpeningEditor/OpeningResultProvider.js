@@ -1,26 +1,21 @@
 import {useDeferredValue, useMemo} from 'react';
 import {useActiveField} from 'common/ReadingInput/useReadingController';
+import {evaluateOpening} from 'domain/evaluateOpening';
+import {findReadingHints} from 'domain/findHints';
+import {READING_FIELDS} from 'domain/readingFields';
+import {useFieldValues} from 'hooks/useFieldValues';
 import {useStoreQuery} from 'hooks/useStoreQuery';
 import {getWindowSet} from 'store/windowSets/queries';
-import {
-  DeferredResultContext,
-  OpeningSourcesContext,
-  useOpeningResult,
-} from './useOpeningResult';
+import {DeferredResultContext, OpeningSourcesContext} from './useOpeningResult';
 
-function DeferredResultProvider({controller, children}) {
-  const result = useOpeningResult();
-  const activeField = useActiveField(controller);
-  const value = useMemo(
-    () => ({...result, activeField}),
-    [result, activeField],
-  );
-  return (
-    <DeferredResultContext value={useDeferredValue(value)}>
-      {children}
-    </DeferredResultContext>
-  );
-}
+const WATCHED_FIELDS = [
+  ...READING_FIELDS,
+  'type',
+  'operation',
+  'hingeSide',
+  'direction',
+  'copiedFields',
+];
 
 /** Serves the hooks in useOpeningResult.js. */
 export function OpeningResultProvider({
@@ -31,15 +26,24 @@ export function OpeningResultProvider({
   children,
 }) {
   const {data: windowSet = null} = useStoreQuery(getWindowSet, openingId);
-  const sources = useMemo(
-    () => ({control, project, windowSet}),
-    [control, project, windowSet],
-  );
+  const opening = useDeferredValue(useFieldValues(control, WATCHED_FIELDS));
+  const activeField = useDeferredValue(useActiveField(controller));
+
+  const sources = useMemo(() => ({control, project}), [control, project]);
+  const result = useMemo(() => {
+    const evaluation = evaluateOpening(opening, project, windowSet);
+    const hints = findReadingHints({
+      opening,
+      windowSet,
+      evaluation,
+      sizeRules: project,
+    });
+    return {opening, project, windowSet, evaluation, hints, activeField};
+  }, [opening, project, windowSet, activeField]);
+
   return (
     <OpeningSourcesContext value={sources}>
-      <DeferredResultProvider controller={controller}>
-        {children}
-      </DeferredResultProvider>
+      <DeferredResultContext value={result}>{children}</DeferredResultContext>
     </OpeningSourcesContext>
   );
 }

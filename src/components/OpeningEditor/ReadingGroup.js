@@ -55,7 +55,6 @@ export const ReadingGroup = memo(function ReadingGroup({
                 field={field}
                 label={t(`opening.shortFields.${field}`)}
                 accessibleName={t(`fields.${field}`)}
-
                 units={units}
                 tone={tone}
                 tag={getTagKey(marks) && t(getTagKey(marks))}

@@ -14,7 +14,10 @@ const DRAWING_HEIGHT = 200;
 const CLEARANCE_FIELDS = ['gapSide', 'gapTop', 'gapBottom'];
 
 /** The frame with its drawing, the clearances and the warnings. */
-export function ResultDetails({result: {opening, project, evaluation}}) {
+export function ResultDetails({
+  result: {opening, project, evaluation},
+  liveSizeText,
+}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const lengthFormat = useLengthFormat(project.units);
@@ -39,7 +42,7 @@ export function ResultDetails({result: {opening, project, evaluation}}) {
   return (
     <View style={styles.resultDetails}>
       <Title>
-        {sizeText}
+        {liveSizeText ?? sizeText}
         {Boolean(units) && <Body color="textMuted"> {units}</Body>}
       </Title>
       {frame && (

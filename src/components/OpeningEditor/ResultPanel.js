@@ -4,13 +4,14 @@ import {Label} from 'common/Text/Text';
 import {useAnnouncement} from 'hooks/useAnnouncement';
 import {useLengthFormat} from 'hooks/useLengthFormat';
 import {useTranslation} from 'hooks/useTranslation';
+import {FrameSizeText} from './FrameSizeText';
 import {ResultDetails} from './ResultDetails';
-import {useOpeningResult} from './useOpeningResult';
+import {useDeferredResult} from './useOpeningResult';
 
 /** A tablet's side panel with the live result. */
 export function ResultPanel({onNextOpening}) {
   const {t} = useTranslation();
-  const result = useOpeningResult();
+  const result = useDeferredResult();
   const {formatSizeWithUnit} = useLengthFormat(result.project.units);
   const {frame} = result.evaluation;
   useAnnouncement(frame && formatSizeWithUnit(frame));
@@ -25,7 +26,7 @@ export function ResultPanel({onNextOpening}) {
   return (
     <SidePanel footer={footer}>
       <Label role="heading">{t('sizes.recommendedFrame')}</Label>
-      <ResultDetails result={result} />
+      <ResultDetails result={result} liveSizeText={<FrameSizeText />} />
     </SidePanel>
   );
 }

@@ -4,7 +4,7 @@ import {getLaserOrder} from 'domain/readingFields';
 import {useTranslation} from 'hooks/useTranslation';
 
 /** Returns the reading controller for the opening's ten fields. */
-export function useOpeningReadings({control, actions, units, isLaserMode}) {
+export function useOpeningReadings({control, actions, ...controllerOptions}) {
   const {t} = useTranslation();
   const type = useWatch({control, name: 'type'});
 
@@ -28,9 +28,8 @@ export function useOpeningReadings({control, actions, units, isLaserMode}) {
   }
 
   return useReadingController({
+    ...controllerOptions,
     fields: getLaserOrder(type),
-    units,
-    isLaserMode,
     getValue: actions.getValues,
     getLabel: field => t(`fields.${field}`),
     onCommit: commitReading,

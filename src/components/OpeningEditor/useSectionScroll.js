@@ -1,4 +1,5 @@
-import {useDeferredValue, useEffect, useRef, useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
+import {useIsFirstFrameDone} from 'hooks/useIsFirstFrameDone';
 
 /**
  * Scrolls to a section under the grid: 'details' or 'media'. Those sections
@@ -9,7 +10,7 @@ export function useSectionScroll(initialSection) {
   const [request, setRequest] = useState(
     initialSection && {section: initialSection},
   );
-  const isFirstFrameDone = useDeferredValue(true, false);
+  const isFirstFrameDone = useIsFirstFrameDone();
   const scrollViewRef = useRef(null);
   const detailsRef = useRef(null);
   const mediaRef = useRef(null);

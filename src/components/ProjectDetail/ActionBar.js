@@ -7,9 +7,10 @@ import {useIsNarrow} from 'hooks/useIsNarrow';
 import {useTranslation} from 'hooks/useTranslation';
 import {ROUTES} from 'navigation/routes';
 import {assertOpeningCapacity} from 'store/openings/commands';
+import {ExportButton} from './ExportButton';
 import {useStyles} from './styles';
 
-export function ActionBar({project, openingCount, onExport, onReopen}) {
+export function ActionBar({project, openingCount, onReopen}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
@@ -27,13 +28,7 @@ export function ActionBar({project, openingCount, onExport, onReopen}) {
 
   return (
     <BottomBar>
-      <Button
-        variant="secondary"
-        icon={hasIcons && 'share'}
-        label={t('projectDetail.export')}
-        onPress={onExport}
-        style={styles.secondaryAction}
-      />
+      <ExportButton projectId={project.id} hasIcon={hasIcons} />
       {isReadOnly(project) ? (
         <Button
           key="reopen"

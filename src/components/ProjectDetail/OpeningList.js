@@ -72,7 +72,6 @@ export function OpeningList({
         onDragEnd={({from, to}) => moveOpening(from, to)}
         onScrollOffsetChange={onScroll}
         activationDistance={DRAG_ACTIVATION_DISTANCE}
-
         containerStyle={styles.growing}
         style={styles.growing}
         contentContainerStyle={styles.listContent}

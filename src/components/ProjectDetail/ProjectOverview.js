@@ -2,7 +2,6 @@ import {useState} from 'react';
 import {View, useWindowDimensions} from 'react-native';
 import {Screen} from 'common/Screen/Screen';
 import {SidePanel} from 'common/SidePanel/SidePanel';
-import {ExportSheet} from 'components/ExportSheet/ExportSheet';
 import {ActionBar} from './ActionBar';
 import {OpeningList} from './OpeningList';
 import {ProjectHeader} from './ProjectHeader';
@@ -20,7 +19,6 @@ export function ProjectOverview({project, openings, contentRevision}) {
   const hasSidePanel =
     useWindowDimensions().width >= SIDE_PANEL_MIN_WINDOW_WIDTH;
   const [isScrolled, setIsScrolled] = useState(false);
-  const [isExporting, setIsExporting] = useState(false);
   const warnedOpenings = openings.filter(
     opening => opening.evaluation.warnings.length > 0,
   );
@@ -60,16 +58,10 @@ export function ProjectOverview({project, openings, contentRevision}) {
         <ActionBar
           project={project}
           openingCount={openings.length}
-          onExport={() => setIsExporting(true)}
           onReopen={() => changeStatus('active')}
         />
       </Screen>
       {hasSidePanel && <SidePanel>{summary}</SidePanel>}
-      <ExportSheet
-        projectId={project.id}
-        isVisible={isExporting}
-        onClose={() => setIsExporting(false)}
-      />
     </View>
   );
 }

@@ -1,7 +1,7 @@
-import {useWatch} from 'react-hook-form';
 import {useReadingController} from 'common/ReadingInput/useReadingController';
 import {CLEARANCE_RULES} from 'common/SizeRulesFields/ruleGroups';
 import {SIZE_RULE_FIELDS, getSizeRules} from 'domain/sizeRules';
+import {useFieldValues} from 'hooks/useFieldValues';
 import {useSettings} from 'hooks/useSettings';
 import {useTranslation} from 'hooks/useTranslation';
 
@@ -9,10 +9,7 @@ import {useTranslation} from 'hooks/useTranslation';
 export function useSizeRuleInput(form) {
   const {t} = useTranslation();
   const settings = useSettings();
-  const watchedValues = useWatch({
-    control: form.control,
-    name: SIZE_RULE_FIELDS,
-  });
+  const values = useFieldValues(form.control, SIZE_RULE_FIELDS);
 
   function getLabel(rule) {
     return CLEARANCE_RULES.includes(rule)
@@ -40,8 +37,5 @@ export function useSizeRuleInput(form) {
     rules.forEach(rule => setRule(rule, defaults[rule]));
   }
 
-  const values = Object.fromEntries(
-    SIZE_RULE_FIELDS.map((rule, index) => [rule, watchedValues[index]]),
-  );
   return {controller, values, getLabel, loadDefaults};
 }

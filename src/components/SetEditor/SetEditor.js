@@ -1,6 +1,4 @@
-import {Header} from 'common/Header/Header';
-import {QueryState} from 'common/QueryState/QueryState';
-import {Screen} from 'common/Screen/Screen';
+import {QueryScreen} from 'common/QueryState/QueryScreen';
 import {isReadOnly} from 'domain/statusTransitions';
 import {useStoreQuery} from 'hooks/useStoreQuery';
 import {useTranslation} from 'hooks/useTranslation';
@@ -18,14 +16,11 @@ export function SetEditor({route}) {
 
   if (!overview || (isReadOnly(overview.project) && !hasSet)) {
     return (
-      <Screen>
-        <Header />
-        <QueryState
-          query={query}
-          notFoundTitle={overview ? t('setEditor.noSet') : undefined}
-          notFoundMessage={overview ? t('errors.projectClosed') : undefined}
-        />
-      </Screen>
+      <QueryScreen
+        query={query}
+        notFoundTitle={overview ? t('setEditor.noSet') : undefined}
+        notFoundMessage={overview ? t('errors.projectClosed') : undefined}
+      />
     );
   }
   return (

@@ -1,47 +1,16 @@
 import {zodResolver} from '@hookform/resolvers/zod';
-import {useEffect, useEffectEvent, useRef, useState} from 'react';
-import {useForm, useWatch} from 'react-hook-form';
-import {View} from 'react-native';
-import {Button} from 'common/Button/Button';
-import {Header} from 'common/Header/Header';
-import {ReadingDock} from 'common/ReadingInput/ReadingDock';
-import {ReadingScrollView} from 'common/ReadingInput/ReadingScrollView';
-import {ReadOnlyNotice} from 'common/ReadOnlyNotice/ReadOnlyNotice';
-import {SaveFailureBar} from 'common/SaveFailureBar/SaveFailureBar';
-import {Screen} from 'common/Screen/Screen';
-import {checkWindowSet} from 'domain/checkWindowSet';
-import {hasElementSize} from 'domain/drawing/layOutSet';
-import {isReadOnly as isProjectReadOnly} from 'domain/statusTransitions';
-import {useIsTablet} from 'hooks/useIsTablet';
-import {useLaserMode} from 'hooks/useLaserMode';
+import {useState} from 'react';
+import {useForm} from 'react-hook-form';
 import {useTranslation} from 'hooks/useTranslation';
-import {DrawingCard} from './DrawingCard';
-import {ElementCard} from './ElementCard';
-import {ElementChips} from './ElementChips';
-import {FitNotices} from './FitNotices';
-import {OpeningChoice} from './OpeningChoice';
-import {SetDetails} from './SetDetails';
-import {createFormValues, createNewOpening, setFormSchema} from './setDraft';
-import {SetResultBar} from './SetResultBar';
-import {SetSidePanel} from './SetSidePanel';
-import {useStyles} from './styles';
-import {useSetCommands} from './useSetCommands';
-import {useSetElements} from './useSetElements';
+import {createFormValues, setFormSchema} from './setDraft';
+import {SetFields} from './SetFields';
 
+/** One visit to one set. useForm renders it twice, so it renders nothing else. */
 export function SetForm({project, openings, initialOpeningId}) {
   const {t} = useTranslation();
-  const styles = useStyles();
-  const isTablet = useIsTablet();
-  const scrollViewRef = useRef(null);
-  const detailsRef = useRef(null);
-  const {units} = project;
-  const isReadOnly = isProjectReadOnly(project);
-  const [isLaserMode, setIsLaserMode] = useLaserMode({isReadOnly});
-  const findOpening = id => openings.find(opening => opening.id === id);
-
   // Read once, so that a later write or a sync never replaces what is being edited.
   const [storedSet] = useState(
-    findOpening(initialOpeningId)?.windowSet ?? null,
+    openings.find(({id}) => id === initialOpeningId)?.windowSet ?? null,
   );
   const [defaultValues] = useState(() =>
     createFormValues({
@@ -52,125 +21,13 @@ export function SetForm({project, openings, initialOpeningId}) {
     }),
   );
   const form = useForm({resolver: zodResolver(setFormSchema), defaultValues});
-  const {control, formState} = form;
-  const [name, openingId] = useWatch({control, name: ['name', 'openingId']});
-  const editor = useSetElements({form, units, isLaserMode});
-  const {controller, elements} = editor;
-  const {saveSet, deleteSet, saveError} = useSetCommands({
-    form,
-    editor,
-    projectId: project.id,
-    openings,
-    storedSet,
-  });
-
-  const showDetails = () =>
-    scrollViewRef.current.scrollToView(detailsRef.current);
-
-  // Without an opening to start from, the keypad would cover that choice.
-  const focusInitialField = useEffectEvent(() => {
-    if (isLaserMode && initialOpeningId && !storedSet && !isReadOnly) {
-      controller.focusField('width');
-    }
-  });
-  useEffect(() => focusInitialField(), []);
-
-  const opening = findOpening(openingId);
-  const newOpening = createNewOpening(openings, elements);
-  const frame = opening?.evaluation.frame ?? null;
-  const check = elements.every(hasElementSize)
-    ? checkWindowSet(elements, frame)
-    : null;
-  const openingChoice = (
-    <OpeningChoice
-      control={control}
-      openings={openings.filter(
-        ({id, windowSet}) => !windowSet || id === storedSet?.openingId,
-      )}
-      newOpening={newOpening}
-      units={units}
-      isReadOnly={isReadOnly}
-    />
-  );
-
   return (
-    <View style={styles.columns}>
-      <Screen>
-        <Header
-          title={name.trim() || t('setEditor.newTitle')}
-          subtitle={t('setEditor.subtitle', {
-            label: (opening ?? newOpening).label,
-          })}
-          titleHint={t('setEditor.editDetailsHint')}
-          onTitlePress={isReadOnly ? undefined : showDetails}>
-          {!isReadOnly && (
-            <Button
-              isCompact
-              variant="text"
-              label={t('common.save')}
-              isBusy={formState.isSubmitting}
-              onPress={saveSet}
-            />
-          )}
-        </Header>
-        {saveError && (
-          <SaveFailureBar
-            title={t('setEditor.saveFailed')}
-            error={saveError}
-            onRetry={saveSet}
-          />
-        )}
-        <ReadingScrollView
-          ref={scrollViewRef}
-          controller={controller}
-          hasBottomInset={isTablet}>
-          {isReadOnly && <ReadOnlyNotice projectId={project.id} />}
-          {/* Without an opening to start from, choosing one is the first step. */}
-          {!initialOpeningId && openingChoice}
-          {!isTablet && (
-            <DrawingCard editor={editor} frame={frame} units={units} />
-          )}
-          <ElementChips
-            editor={editor}
-            showsErrors={formState.isSubmitted}
-            isReadOnly={isReadOnly}
-          />
-          <ElementCard
-            editor={editor}
-            units={units}
-            showsErrors={formState.isSubmitted}
-            isReadOnly={isReadOnly}
-          />
-          {!isTablet && <FitNotices check={check} />}
-          <SetDetails
-            ref={detailsRef}
-            control={control}
-            isReadOnly={isReadOnly}
-            isLaserMode={isLaserMode}
-            onLaserModeChange={setIsLaserMode}
-            onDelete={storedSet && deleteSet}>
-            {Boolean(initialOpeningId) && openingChoice}
-          </SetDetails>
-        </ReadingScrollView>
-        <ReadingDock controller={controller}>
-          {!isTablet && (
-            <SetResultBar
-              controller={controller}
-              check={check}
-              frame={frame}
-              units={units}
-            />
-          )}
-        </ReadingDock>
-      </Screen>
-      {isTablet && (
-        <SetSidePanel
-          editor={editor}
-          check={check}
-          frame={frame}
-          units={units}
-        />
-      )}
-    </View>
+    <SetFields
+      form={form}
+      project={project}
+      openings={openings}
+      initialOpeningId={initialOpeningId}
+      storedSet={storedSet}
+    />
   );
 }

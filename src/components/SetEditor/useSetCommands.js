@@ -1,7 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
+import {useFormState} from 'react-hook-form';
 import {useConfirm} from 'common/Confirm/useConfirm';
-import {useReadingState} from 'common/ReadingInput/useReadingController';
+import {useHasPendingText} from 'common/ReadingInput/useReadingController';
 import {showToast} from 'common/Toast/showToast';
 import {useDiscardGuard} from 'hooks/useDiscardGuard';
 import {useStore} from 'hooks/useStore';
@@ -17,11 +18,9 @@ export function useSetCommands({form, editor, projectId, openings, storedSet}) {
   const confirm = useConfirm();
   const [saveError, setSaveError] = useState(null);
   const {controller} = editor;
-  const hasPendingText = useReadingState(
-    controller,
-    () => controller.getPending() !== null,
-  );
-  const allowLeave = useDiscardGuard(form.formState.isDirty || hasPendingText);
+  const hasPendingText = useHasPendingText(controller);
+  const {isDirty} = useFormState({control: form.control});
+  const allowLeave = useDiscardGuard(isDirty || hasPendingText);
 
   // Sync may have deleted an opening since the form was filled.
   const findOpeningId = id =>

@@ -18,7 +18,7 @@ export const ELEMENT_FIELDS = ['width', 'height', 'bottomOffset'];
  * inputs stays mounted and edits the selected element, so the meter never
  * loses the focus.
  */
-export function useSetElements({form, units, isLaserMode}) {
+export function useSetElements({form, ...controllerOptions}) {
   const {t} = useTranslation();
   const confirm = useConfirm();
   const {field} = useController({control: form.control, name: 'elements'});
@@ -45,9 +45,8 @@ export function useSetElements({form, units, isLaserMode}) {
   }
 
   const controller = useReadingController({
+    ...controllerOptions,
     fields: ELEMENT_FIELDS,
-    units,
-    isLaserMode,
     getValue: name => getElements()[selectedIndex][name],
     getLabel: name => t(`setEditor.fieldNames.${name}`),
     getKind: name => (name === 'bottomOffset' ? 'offset' : 'reading'),

@@ -4,10 +4,8 @@ import {ReadingDock} from 'common/ReadingInput/ReadingDock';
 import {ReadingScrollView} from 'common/ReadingInput/ReadingScrollView';
 import {Screen} from 'common/Screen/Screen';
 import {useTranslation} from 'hooks/useTranslation';
-import {AboutSection} from './AboutSection';
-import {DataSection} from './DataSection';
 import {GeneralSection} from './GeneralSection';
-import {SharingSection} from './SharingSection';
+import {LowerSections} from './LowerSections';
 import {SizeSettingsSection} from './SizeSettingsSection';
 import {useApplyOnLeave} from './useApplyOnLeave';
 import {useSizeSettings} from './useSizeSettings';
@@ -35,9 +33,7 @@ export function Settings({navigation}) {
           getLabel={getLabel}
           onChange={changeValues}
         />
-        <SharingSection />
-        <DataSection />
-        <AboutSection />
+        <LowerSections />
       </ReadingScrollView>
       <ReadingDock controller={controller} />
     </Screen>

@@ -1,6 +1,6 @@
 import {act} from '@testing-library/react-native';
 import {Platform} from 'react-native';
-import {SINK_FIELD} from 'common/ReadingInput/createReadingController';
+import {SINK_FIELD} from 'common/ReadingInput/readingState';
 import {ReadingSink} from 'common/ReadingInput/ReadingSink';
 import {useReadingController} from 'common/ReadingInput/useReadingController';
 import {renderWithProviders} from '../../support/renderApp';

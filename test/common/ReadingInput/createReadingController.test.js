@@ -1,7 +1,5 @@
-import {
-  SINK_FIELD,
-  createReadingController,
-} from 'common/ReadingInput/createReadingController';
+import {createReadingController} from 'common/ReadingInput/createReadingController';
+import {SINK_FIELD, selectPending} from 'common/ReadingInput/readingState';
 
 const FIELDS = ['first', 'second', 'third'];
 
@@ -191,7 +189,7 @@ describe('keypad', () => {
     const {controller, pressKeys} = createSubject();
     pressKeys('125');
     controller.pressBackspace();
-    expect(controller.getPending().text).toBe('12');
+    expect(selectPending(controller.getState()).text).toBe('12');
   });
 
   test('Backspace clears an untouched field', () => {

@@ -1,7 +1,5 @@
-import {zodResolver} from '@hookform/resolvers/zod';
 import {dequal} from 'dequal';
 import {useEffect, useMemo, useRef, useState} from 'react';
-import {useForm} from 'react-hook-form';
 import {showErrorToast} from 'common/Toast/showToast';
 import {openingSchema} from 'domain/schemas';
 import {useStore} from 'hooks/useStore';
@@ -10,16 +8,11 @@ import {createOpeningWriter} from './createOpeningWriter';
 const FIELD_NAMES = Object.keys(openingSchema.shape);
 
 /**
- * The editor's form. `actions` is stable: it changes values, which are stored at
- * once. Changes from elsewhere, as by sync, reach each field that is not in use.
+ * Connects `form` to the store. `actions` is stable: it changes values, which are
+ * stored at once. Changes from elsewhere, as by sync, reach each field not in use.
  */
-export function useOpeningForm(draft) {
+export function useOpeningActions(form, draft) {
   const store = useStore();
-  const form = useForm({
-    defaultValues: draft.opening,
-    resolver: zodResolver(openingSchema),
-    mode: 'onChange',
-  });
   const [writer] = useState(() => createOpeningWriter(store, draft));
   const [saveError, setSaveError] = useState(null);
   const [isDeleted, setIsDeleted] = useState(false);
@@ -98,5 +91,5 @@ export function useOpeningForm(draft) {
     };
   }, [store, writer, draft.opening.id, getValues, setValue]);
 
-  return {form, actions, saveError, isDeleted};
+  return {actions, saveError, isDeleted};
 }

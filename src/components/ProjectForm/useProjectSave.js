@@ -1,54 +1,24 @@
-import {zodResolver} from '@hookform/resolvers/zod';
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
-import {useForm} from 'react-hook-form';
-import {useReadingState} from 'common/ReadingInput/useReadingController';
+import {useFormState} from 'react-hook-form';
+import {useHasPendingText} from 'common/ReadingInput/useReadingController';
 import {
   ALL_STATUSES,
   useStatusFilter,
 } from 'components/ProjectList/useStatusFilter';
-import {projectSchema} from 'domain/schemas';
-import {SIZE_RULE_FIELDS, getSizeRules} from 'domain/sizeRules';
 import {useDiscardGuard} from 'hooks/useDiscardGuard';
-import {useSettings} from 'hooks/useSettings';
 import {useStore} from 'hooks/useStore';
 import {ROUTES} from 'navigation/routes';
 import {createProject, updateProject} from 'store/projects/commands';
-import {useSizeRuleInput} from './useSizeRuleInput';
-
-const TEXT_FIELDS = ['name', 'client', 'site', 'notes'];
-const FORM_FIELDS = [...TEXT_FIELDS, 'context', 'units', ...SIZE_RULE_FIELDS];
-
-function getDefaultValues(project, settings) {
-  const values = project ?? {
-    context: 'new',
-    units: 'mm',
-    ...getSizeRules(settings, 'new'),
-  };
-  return Object.fromEntries(
-    FORM_FIELDS.map(field => [field, values[field] ?? '']),
-  );
-}
 
 /** `project` is null for a new one. `saveError` is the last failed write, or null. */
-export function useProjectForm(project) {
+export function useProjectSave({form, project, controller}) {
   const store = useStore();
-  const settings = useSettings();
   const navigation = useNavigation();
   const [statusFilter, setStatusFilter] = useStatusFilter();
   const [saveError, setSaveError] = useState(null);
-  const form = useForm({
-    resolver: zodResolver(projectSchema),
-    mode: 'onChange',
-    defaultValues: getDefaultValues(project, settings),
-  });
-  const sizeRuleInput = useSizeRuleInput(form);
-  const {controller} = sizeRuleInput;
-  const hasPendingText = useReadingState(
-    controller,
-    () => controller.getPending() !== null,
-  );
-  const {isDirty, defaultValues} = form.formState;
+  const hasPendingText = useHasPendingText(controller);
+  const {isDirty, defaultValues} = useFormState({control: form.control});
   const allowLeave = useDiscardGuard(isDirty || hasPendingText);
 
   async function saveNewProject(values) {
@@ -86,5 +56,5 @@ export function useProjectForm(project) {
     }
   }
 
-  return {form, sizeRuleInput, save, saveError};
+  return {save, saveError};
 }
