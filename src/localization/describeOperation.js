@@ -1,4 +1,4 @@
-import {normalizeOperation} from 'domain/drawing/operationRules';
+import {normalizeOperation} from 'domain/operationRules';
 
 /**
  * For example "Tilt and turn, hinges left, opens inward".

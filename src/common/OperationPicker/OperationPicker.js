@@ -1,11 +1,11 @@
 import {View} from 'react-native';
 import {Body, Footnote, Label} from 'common/Text/Text';
+import {DIRECTIONS, HINGE_SIDES, OPERATIONS} from 'domain/enums';
 import {
   canTurn,
   needsDirection,
   normalizeOperation,
-} from 'domain/drawing/operationRules';
-import {DIRECTIONS, HINGE_SIDES, OPERATIONS} from 'domain/enums';
+} from 'domain/operationRules';
 import {useTranslation} from 'hooks/useTranslation';
 import {describeOperation} from 'localization/describeOperation';
 import {OptionalChoice} from './OptionalChoice';

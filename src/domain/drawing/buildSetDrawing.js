@@ -1,4 +1,5 @@
 import {getSetSize} from '../checkWindowSet';
+import {canTilt} from '../operationRules';
 import {getEdges, insetBox} from './boxes';
 import {
   buildDimensionChain,
@@ -7,7 +8,6 @@ import {
 } from './dimensionChain';
 import {buildGlazedUnit, getPaneBox} from './glazedUnit';
 import {hasElementSize, layOutSet} from './layOutSet';
-import {canTilt} from './operationRules';
 import {createDrawing, createRect, createText} from './shapes';
 import {estimateTextWidth, getTextBox} from './textMetrics';
 

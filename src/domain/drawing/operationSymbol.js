@@ -1,5 +1,5 @@
+import {canTilt, canTurn} from '../operationRules';
 import {getEdges, mapPolylines} from './boxes';
-import {canTilt, canTurn} from './operationRules';
 import {createLines} from './shapes';
 
 // Fractions of the pane, seen from inside. Each triangle starts at the hinges
