@@ -2,7 +2,15 @@
 const UI_LAYERS = ['common', 'components', 'hooks', 'navigation'];
 const FEATURE_LAYERS = ['exports', 'imports', 'sync'];
 const FORBIDDEN_LAYERS = {
-  domain: [...UI_LAYERS, ...FEATURE_LAYERS, 'store', 'localization', 'theme'],
+  domain: [
+    ...UI_LAYERS,
+    ...FEATURE_LAYERS,
+    'jobs',
+    'store',
+    'localization',
+    'theme',
+  ],
+  jobs: [...UI_LAYERS, ...FEATURE_LAYERS, 'store'],
   store: [...UI_LAYERS, ...FEATURE_LAYERS],
   exports: UI_LAYERS,
   imports: UI_LAYERS,
@@ -10,7 +18,7 @@ const FORBIDDEN_LAYERS = {
   common: ['components'],
   hooks: ['components'],
 };
-const LAYERS_WITHOUT_REACT = ['domain', 'store', ...FEATURE_LAYERS];
+const LAYERS_WITHOUT_REACT = ['domain', 'jobs', 'store', ...FEATURE_LAYERS];
 
 const NATIVE_ONLY_PACKAGES = [
   '@bam.tech/react-native-image-resizer',

@@ -9,6 +9,7 @@ const SOURCE_DIRECTORIES = [
   'exports',
   'hooks',
   'imports',
+  'jobs',
   'localization',
   'navigation',
   'services',

@@ -1,9 +1,9 @@
+import {createJobStage, mapWithProgress} from 'jobs/createJob';
 import {listProjects} from 'store/projects/queries';
 import {writeJson} from './data/writeJson';
 import {createBackupDirectoryName, createBaseName} from './fileNames';
 import {FORMATS} from './formats';
-import {createJobStage, mapWithProgress} from './job/createJob';
-import {runExportJob} from './job/runExportJob';
+import {runExportJob} from './runExportJob';
 import {buildSnapshot} from './snapshot/buildSnapshot';
 import {listFileEntries, listUnavailableFiles} from './snapshot/listFiles';
 import {createZipEntry, writeZipArchive} from './zip/writeZipArchive';

@@ -1,6 +1,6 @@
 import {createBaseName} from './fileNames';
 import {FORMATS} from './formats';
-import {runExportJob} from './job/runExportJob';
+import {runExportJob} from './runExportJob';
 import {buildSnapshot} from './snapshot/buildSnapshot';
 
 /**

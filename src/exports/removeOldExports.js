@@ -1,5 +1,5 @@
 import {removeTemporaryPath} from 'store/files/removeTemporaryPath';
-import {getExportDirectory, parseJobStartTime} from './job/exportDirectory';
+import {getExportDirectory, parseJobStartTime} from './exportDirectory';
 
 // The receiving app may read a shared file late, for example from an outbox.
 const RETENTION_MS = 60 * 60 * 1000;

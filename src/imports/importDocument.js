@@ -1,5 +1,5 @@
-import {isCancellation, raceWithAbort} from 'exports/job/cancellation';
-import {createJob, createJobStage} from 'exports/job/createJob';
+import {isCancellation, raceWithAbort} from 'jobs/cancellation';
+import {createJob, createJobStage} from 'jobs/createJob';
 import {importProject} from './importProject';
 import {inspectSources} from './inspectSources';
 import {createForeignFileError} from './projectFile/readProjectJson';

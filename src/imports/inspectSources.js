@@ -1,7 +1,7 @@
 import {LIMITS} from 'domain/limits';
 import {truncateToLength} from 'domain/truncateToLength';
-import {isCancellation} from 'exports/job/cancellation';
-import {mapWithProgress} from 'exports/job/createJob';
+import {isCancellation} from 'jobs/cancellation';
+import {mapWithProgress} from 'jobs/createJob';
 import {getIdUsage} from 'store/records/getIdUsage';
 import {listMediaRecords, sumMediaBytes} from './mediaFiles';
 import {parseProjectJson} from './projectFile/parseProjectJson';

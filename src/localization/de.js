@@ -1139,7 +1139,6 @@ export default {
     copyFailed:
       'Die Datei konnte nicht kopiert werden. Falls sie online gespeichert ist, laden Sie sie zuerst auf dieses Gerät.',
     noViewer: 'Keine App auf diesem Gerät kann diese Datei öffnen.',
-    exportCancelled: 'Der Export wurde abgebrochen.',
     exportFailed:
       'Die Datei konnte nicht erstellt werden. Versuchen Sie es erneut.',
     exportDiskFull:

@@ -1114,7 +1114,6 @@ export default {
     copyFailed:
       'The file could not be copied. If it is stored online, download it to this device first.',
     noViewer: 'No app on this device can open this file.',
-    exportCancelled: 'The export was cancelled.',
     exportFailed: 'The file could not be created. Try again.',
     exportDiskFull:
       'There is not enough storage for this file. Free some space and try again.',

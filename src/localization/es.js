@@ -1164,7 +1164,6 @@ export default {
       'No se ha podido copiar el archivo. Si está en la nube, descárgalo antes en este dispositivo.',
     noViewer:
       'Ninguna aplicación de este dispositivo puede abrir este archivo.',
-    exportCancelled: 'Se ha cancelado la exportación.',
     exportFailed: 'No se ha podido crear el archivo. Vuelve a intentarlo.',
     exportDiskFull:
       'No hay espacio suficiente para este archivo. Libera espacio y vuelve a intentarlo.',

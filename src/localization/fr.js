@@ -1195,7 +1195,6 @@ export default {
     copyFailed:
       'Impossible de copier le fichier. S’il est stocké en ligne, téléchargez-le d’abord sur cet appareil.',
     noViewer: 'Aucune application de cet appareil ne peut ouvrir ce fichier.',
-    exportCancelled: 'L’export a été annulé.',
     exportFailed: 'Impossible de créer le fichier. Réessayez.',
     exportDiskFull:
       'Il n’y a pas assez d’espace pour ce fichier. Libérez-en et réessayez.',

@@ -1176,7 +1176,6 @@ export default {
     copyFailed:
       'Impossibile copiare il file. Se è archiviato online, scaricalo prima su questo dispositivo.',
     noViewer: 'Nessuna app su questo dispositivo può aprire questo file.',
-    exportCancelled: 'L’esportazione è stata annullata.',
     exportFailed: 'Impossibile creare il file. Riprova.',
     exportDiskFull:
       'Non c’è abbastanza spazio per questo file. Libera spazio e riprova.',

@@ -1214,7 +1214,6 @@ export default {
     copyFailed:
       'Nie udało się skopiować pliku. Jeśli jest w chmurze, najpierw pobierz go na to urządzenie.',
     noViewer: 'Żadna aplikacja na tym urządzeniu nie może otworzyć tego pliku.',
-    exportCancelled: 'Eksport został anulowany.',
     exportFailed: 'Nie udało się utworzyć pliku. Spróbuj ponownie.',
     exportDiskFull:
       'Za mało miejsca na ten plik. Zwolnij miejsce i spróbuj ponownie.',

@@ -11,6 +11,8 @@ test.each([
   ['src/domain/a.js', "import 'store/openStore';"],
   ['src/domain/a.js', "import '../store/openStore';"],
   ['src/domain/a.js', "import 'react';"],
+  ['src/domain/a.js', "import 'jobs/createJob';"],
+  ['src/jobs/a.js', "import 'exports/runExportJob';"],
   ['src/store/a.js', "import 'exports/buildSnapshot';"],
   ['src/exports/a.js', "import 'components/Settings/Settings';"],
   ['src/exports/a.js', "import 'exceljs';"],

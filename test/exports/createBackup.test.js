@@ -71,7 +71,7 @@ test('Cancel leaves no file', async () => {
 
   await expect(
     createBackup(store, {services, signal: controller.signal, onProgress}),
-  ).rejects.toMatchObject({code: 'exportCancelled'});
+  ).rejects.toMatchObject({code: 'jobCancelled'});
 
   expect(listCachedFiles(services)).toEqual([]);
 });

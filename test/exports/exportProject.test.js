@@ -42,7 +42,7 @@ describe.each(Object.keys(FORMATS))('%s', format => {
 
     await expect(
       exportFile(format, {signal: controller.signal, onProgress}),
-    ).rejects.toMatchObject({code: 'exportCancelled'});
+    ).rejects.toMatchObject({code: 'jobCancelled'});
     expect(listTemporaryFiles()).toEqual([]);
   });
 

@@ -115,7 +115,7 @@ test('Cancel at the conflict question removes the temporary copy', async () => {
       signal: controller.signal,
       resolveConflicts,
     }),
-  ).rejects.toMatchObject({code: 'exportCancelled'});
+  ).rejects.toMatchObject({code: 'jobCancelled'});
 
   expect(await readFootprint(target)).toEqual(footprint);
 });

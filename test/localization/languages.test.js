@@ -11,6 +11,7 @@ const SEPARATELY_HANDLED_CODES = [
   'cameraDenied', // FailureNotice shows photos.cameraDenied.
   'importInvalidValue', // describeImportError shows importSheet.invalidValue.
   'invalidRecord', // applyIncomingRecords counts the record as skipped.
+  'jobCancelled', // The sheets show nothing after a cancel.
 ];
 
 /** Converts `{a: {b: 'text'}}` to `{'a.b': 'text'}`. */

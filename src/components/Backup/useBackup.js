@@ -1,8 +1,8 @@
 import {useEffect, useRef, useState} from 'react';
-import {isCancellation} from 'exports/job/cancellation';
 import {shareExport} from 'exports/shareExport';
 import {useServices} from 'hooks/useServices';
 import {useStore} from 'hooks/useStore';
+import {isCancellation} from 'jobs/cancellation';
 import {removeTemporaryPath} from 'store/files/removeTemporaryPath';
 
 /**

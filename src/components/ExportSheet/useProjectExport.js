@@ -1,9 +1,9 @@
 import {useEffect, useRef, useState} from 'react';
 import {exportProject} from 'exports/exportProject';
-import {isCancellation} from 'exports/job/cancellation';
 import {shareExport} from 'exports/shareExport';
 import {useServices} from 'hooks/useServices';
 import {useStore} from 'hooks/useStore';
+import {isCancellation} from 'jobs/cancellation';
 import {useShareFollowUp} from './useShareFollowUp';
 
 /** Creates and shares one file at a time. `onSent` runs before the status question. */

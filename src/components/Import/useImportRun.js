@@ -1,7 +1,7 @@
 import {useEffect, useRef, useState} from 'react';
-import {isCancellation} from 'exports/job/cancellation';
 import {useServices} from 'hooks/useServices';
 import {useStore} from 'hooks/useStore';
+import {isCancellation} from 'jobs/cancellation';
 
 const IDLE_STATE = {phase: 'idle'};
 

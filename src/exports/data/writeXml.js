@@ -1,5 +1,5 @@
 import {XMLBuilder} from 'fast-xml-parser';
-import {mapWithProgress} from '../job/createJob';
+import {mapWithProgress} from 'jobs/createJob';
 import {createDataDocument} from './createDataDocument';
 
 const ITEM_NAME_BY_LIST = {

@@ -1,8 +1,8 @@
 import pLimit from 'p-limit';
 import pTimeout from 'p-timeout';
 import {AppError} from 'domain/AppError';
+import {raceWithAbort, throwIfAborted} from 'jobs/cancellation';
 import {removeTemporaryPath} from 'store/files/removeTemporaryPath';
-import {raceWithAbort, throwIfAborted} from '../job/cancellation';
 
 const ANDROID_TIMEOUT_CODE = 'PDF_CONVERSION_TIMEOUT';
 const TRAILER_BYTES = 1024;

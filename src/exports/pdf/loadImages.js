@@ -1,6 +1,6 @@
 import {removeTemporaryPath} from 'store/files/removeTemporaryPath';
+import {classifyError} from '../classifyError';
 import {getExtension} from '../fileNames';
-import {classifyError} from '../job/classifyError';
 import {isAvailable} from '../snapshot/locateFile';
 
 // iOS does not print file:// images, so each is a data URI. Lengths below are

@@ -1,4 +1,4 @@
-import {mapWithProgress} from '../job/createJob';
+import {mapWithProgress} from 'jobs/createJob';
 import {html, trustMarkup} from './html';
 import {renderOpening} from './renderOpening';
 import {renderSummary} from './renderSummary';

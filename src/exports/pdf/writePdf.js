@@ -1,5 +1,5 @@
+import {createJobStage} from 'jobs/createJob';
 import {createReportContext} from '../createReportContext';
-import {createJobStage} from '../job/createJob';
 import {convertToPdf} from './convertToPdf';
 import {MAX_HTML_LENGTH, loadImages, omitPhotos} from './loadImages';
 import {renderReport} from './renderReport';

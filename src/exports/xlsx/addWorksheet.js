@@ -1,5 +1,5 @@
+import {mapWithProgress} from 'jobs/createJob';
 import {lightColors} from 'theme/colors';
-import {mapWithProgress} from '../job/createJob';
 
 const A4_PAPER_SIZE = 9;
 const KEY_COLUMN_COUNT = 2;

@@ -1,7 +1,7 @@
 // The package's default entry replaces the global Promise on Hermes.
 import ExcelJS from 'exceljs/dist/exceljs.bare.min.js';
+import {createJobStage} from 'jobs/createJob';
 import {createReportContext} from '../createReportContext';
-import {createJobStage} from '../job/createJob';
 import {addWorksheet} from './addWorksheet';
 import {createElementSheet} from './createElementSheet';
 import {createOpeningSheet} from './createOpeningSheet';

@@ -1,7 +1,7 @@
+import {createJobStage} from 'jobs/createJob';
 import {writeJson} from '../data/writeJson';
 import {writeXml} from '../data/writeXml';
 import {createBaseName} from '../fileNames';
-import {createJobStage} from '../job/createJob';
 import {writePdf} from '../pdf/writePdf';
 import {listFileEntries, toZipEntry} from '../snapshot/listFiles';
 import {writeXlsx} from '../xlsx/writeXlsx';

@@ -68,7 +68,7 @@ describe('after a cancel during the conversion', () => {
   test('the export ends without waiting for the renderer', async () => {
     const {error} = await cancelConversion();
 
-    expect(error).toMatchObject({code: 'exportCancelled'});
+    expect(error).toMatchObject({code: 'jobCancelled'});
   });
 
   test('the late PDF is removed', async () => {

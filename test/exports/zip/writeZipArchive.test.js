@@ -1,6 +1,6 @@
 import JSZip from 'jszip';
-import {runExportJob} from 'exports/job/runExportJob';
 import {shiftToLocalTime} from 'exports/localTime';
+import {runExportJob} from 'exports/runExportJob';
 import {createCentralDirectory} from 'exports/zip/createCentralDirectory';
 import {createZipEntry, writeZipArchive} from 'exports/zip/writeZipArchive';
 import {createTestServices} from '../../support/createTestServices';
@@ -92,7 +92,7 @@ test('a cancel after the first entry leaves no file', async () => {
 
   await expect(
     writeArchive({services, signal: controller.signal, onProgress}, entries),
-  ).rejects.toMatchObject({code: 'exportCancelled'});
+  ).rejects.toMatchObject({code: 'jobCancelled'});
   expect(listCacheFiles(services)).toEqual([]);
 });
 

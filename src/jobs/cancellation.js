@@ -1,9 +1,9 @@
 import {AppError} from 'domain/AppError';
 
 const createCancellationError = () =>
-  new AppError('exportCancelled', 'The signal of the job was aborted');
+  new AppError('jobCancelled', 'The signal of the job was aborted');
 
-export const isCancellation = error => error?.code === 'exportCancelled';
+export const isCancellation = error => error?.code === 'jobCancelled';
 
 export function throwIfAborted(signal) {
   if (signal?.aborted) {

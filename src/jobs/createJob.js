@@ -6,11 +6,8 @@ const TIME_SLICE_MS = 40;
 // On React Native, promises and setImmediate are microtasks and never yield.
 const yieldToEventLoop = () => new Promise(resolve => setTimeout(resolve, 0));
 
-/**
- * Creates the object that writers receive. `directory` holds the result, and
- * `temporaryDirectory` the intermediate files.
- */
-export function createJob({services, directory, signal, onProgress}) {
+/** Creates the context of a long operation that yields, reports progress and can be cancelled. */
+export function createJob({services, signal, onProgress}) {
   let sliceStartTime = Date.now();
   const isYieldDue = () =>
     Math.abs(Date.now() - sliceStartTime) >= TIME_SLICE_MS;
@@ -18,8 +15,6 @@ export function createJob({services, directory, signal, onProgress}) {
   return {
     services,
     signal,
-    directory,
-    temporaryDirectory: `${directory}/temporary`,
     isYieldDue,
 
     /** Lets the UI run if the time slice has ended, and throws after a cancel. */

@@ -1,13 +1,14 @@
+import {throwIfAborted} from 'jobs/cancellation';
+import {createJob} from 'jobs/createJob';
 import {removeTemporaryPath} from 'store/files/removeTemporaryPath';
-import {throwIfAborted} from './cancellation';
 import {classifyError} from './classifyError';
-import {createJob} from './createJob';
 import {createJobDirectoryName, getExportDirectory} from './exportDirectory';
 
 /**
- * Resolves to the result of `writeOutput(job)`, which writes into the new
- * `job.directory`. After a failure or an abort of `signal`, the directory is
- * removed and the promise rejects with an AppError.
+ * Resolves to the result of `writeOutput(job)`, which writes its output into the
+ * new `job.directory` and intermediate files into `job.temporaryDirectory`. After
+ * a failure or an abort of `signal`, both are removed and the promise rejects
+ * with an AppError.
  */
 export async function runExportJob(
   {services, signal, onProgress},
@@ -16,7 +17,11 @@ export async function runExportJob(
   const {fileSystem, clock} = services;
   const directoryName = createJobDirectoryName(clock.getTime());
   const directory = `${getExportDirectory(fileSystem)}/${directoryName}`;
-  const job = createJob({services, directory, signal, onProgress});
+  const job = {
+    ...createJob({services, signal, onProgress}),
+    directory,
+    temporaryDirectory: `${directory}/temporary`,
+  };
   try {
     await fileSystem.makeDirectory(job.temporaryDirectory);
     const result = await writeOutput(job);
