@@ -5,7 +5,7 @@ import {buildSnapshot} from './snapshot/buildSnapshot';
 
 /**
  * Writes the project in `format`, a key of FORMATS, and resolves to `{path,
- * mimeType, contentRevision}`. `jobOptions` are those of runExportJob.
+ * mimeType, directory, contentRevision}`. `jobOptions` are those of runExportJob.
  */
 export function exportProject(store, {projectId, format, ...jobOptions}) {
   return runExportJob(jobOptions, async job => {
@@ -17,6 +17,11 @@ export function exportProject(store, {projectId, format, ...jobOptions}) {
     await job.yieldIfDue();
     await writeFile({snapshot, path, job});
     job.reportProgress(1);
-    return {path, mimeType, contentRevision: snapshot.contentRevision};
+    return {
+      path,
+      mimeType,
+      directory: job.directory,
+      contentRevision: snapshot.contentRevision,
+    };
   });
 }

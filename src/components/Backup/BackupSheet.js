@@ -4,27 +4,37 @@ import {Button} from 'common/Button/Button';
 import {Notice} from 'common/Notice/Notice';
 import {showToast} from 'common/Toast/showToast';
 import {ExportFooter} from 'components/ExportSheet/ExportFooter';
+import {useFileShare} from 'components/ExportSheet/useFileShare';
+import {useStore} from 'hooks/useStore';
 import {useTranslation} from 'hooks/useTranslation';
 import {BackupGuide} from './BackupGuide';
 import {BackupOutcome} from './BackupOutcome';
-import {useBackup} from './useBackup';
 
 const LIMIT_ERROR_CODES = ['zipTooLarge', 'zipTooManyFiles'];
 
 export function BackupSheet({projectCount, isVisible, onClose}) {
   const {t} = useTranslation();
+  const store = useStore();
   const [outcome, setOutcome] = useState(null);
-  const {backupState, startBackup, cancelBackup, clearError} =
-    useBackup(handleShared);
+  const {exportState, startExport, cancelExport, clearError} = useFileShare({
+    createFile: createBackupFile,
+    onShared: handleShared,
+  });
+
+  async function createBackupFile(jobOptions) {
+    // Loaded on first use, so that the ZIP library is not evaluated at start-up.
+    const {createBackup} = await import('exports/createBackup');
+    return createBackup(store, jobOptions);
+  }
 
   function handleClose() {
-    cancelBackup();
+    cancelExport();
     clearError();
     setOutcome(null);
     onClose();
   }
 
-  function handleShared({shareResult, unavailableFiles}) {
+  function handleShared({unavailableFiles}, shareResult) {
     const isConfirmed = shareResult === 'completed';
     if (isConfirmed && unavailableFiles.length === 0) {
       handleClose();
@@ -38,7 +48,7 @@ export function BackupSheet({projectCount, isVisible, onClose}) {
     if (outcome) {
       return <BackupOutcome {...outcome} />;
     }
-    return LIMIT_ERROR_CODES.includes(backupState.error?.code) ? (
+    return LIMIT_ERROR_CODES.includes(exportState.error?.code) ? (
       <Notice tone="info" detail={t('backup.tooLargeHint')} />
     ) : (
       <BackupGuide />
@@ -59,9 +69,9 @@ export function BackupSheet({projectCount, isVisible, onClose}) {
         ) : (
           <ExportFooter
             format="zip"
-            exportState={backupState}
-            onShare={startBackup}
-            onCancel={cancelBackup}
+            exportState={exportState}
+            onShare={startExport}
+            onCancel={cancelExport}
           />
         )
       }>

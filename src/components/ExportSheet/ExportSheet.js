@@ -1,10 +1,11 @@
 import {BottomSheet} from 'common/BottomSheet/BottomSheet';
+import {ProjectConflictNotice} from 'components/Sync/ProjectConflictNotice';
 import {countOpenings} from 'exports/countOpenings';
+import {describeContents} from 'exports/describeContents';
 import {usePreference} from 'hooks/usePreference';
 import {useStoreQuery} from 'hooks/useStoreQuery';
 import {useTranslation} from 'hooks/useTranslation';
 import {getProjectOverview} from 'store/projects/contents';
-import {ConflictsNotice} from './ConflictsNotice';
 import {ExportFooter} from './ExportFooter';
 import {FormatList} from './FormatList';
 import {OpeningsNotice} from './OpeningsNotice';
@@ -16,17 +17,12 @@ async function getOverviewIfVisible(store, projectId, isVisible) {
   return isVisible ? getProjectOverview(store, projectId) : null;
 }
 
-/** Returns, for example, "5 openings · 1 set · 9 photos". */
-function describeContents(t, openings) {
-  const {openingCount, setCount} = countOpenings(openings);
-  const photoCount = openings.reduce((sum, item) => sum + item.photoCount, 0);
-  return [
-    t('openingCount', {count: openingCount}),
-    setCount > 0 && t('exportSheet.setCount', {count: setCount}),
-    photoCount > 0 && t('exportSheet.photoCount', {count: photoCount}),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+function describeOpenings(t, openings) {
+  const photoCount = openings.reduce(
+    (sum, opening) => sum + opening.photoCount,
+    0,
+  );
+  return describeContents(t, {...countOpenings(openings), photoCount});
 }
 
 export function ExportSheet({projectId, isVisible, onClose}) {
@@ -38,8 +34,7 @@ export function ExportSheet({projectId, isVisible, onClose}) {
     isVisible,
   );
   const {exportState, startExport, cancelExport, clearError} = useProjectExport(
-    projectId,
-    onClose,
+    {projectId, format, onSent: onClose},
   );
 
   function handleClose() {
@@ -62,17 +57,21 @@ export function ExportSheet({projectId, isVisible, onClose}) {
           ? t('exportSheet.title', {name: overview.project.name})
           : t('exportSheet.fallbackTitle')
       }
-      subtitle={overview && describeContents(t, overview.openings)}
+      subtitle={overview && describeOpenings(t, overview.openings)}
       footer={
         <ExportFooter
           format={format}
           exportState={exportState}
-          onShare={() => startExport(format)}
+          onShare={startExport}
           onCancel={cancelExport}
         />
       }>
       {overview && <OpeningsNotice openings={overview.openings} />}
-      <ConflictsNotice projectId={projectId} />
+      <ProjectConflictNotice
+        projectId={projectId}
+        detail={t('exportSheet.conflictsDetail')}
+        isPressable={false}
+      />
       <UnavailableFilesNotice projectId={projectId} />
       <FormatList
         value={format}

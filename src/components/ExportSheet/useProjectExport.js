@@ -1,74 +1,66 @@
-import {useEffect, useRef, useState} from 'react';
+import {useConfirm} from 'common/Confirm/useConfirm';
+import {showToast} from 'common/Toast/showToast';
+import {writeWithRetry} from 'common/Toast/writeWithRetry';
 import {exportProject} from 'exports/exportProject';
-import {shareExport} from 'exports/shareExport';
-import {useServices} from 'hooks/useServices';
 import {useStore} from 'hooks/useStore';
-import {isCancellation} from 'jobs/cancellation';
-import {useShareFollowUp} from './useShareFollowUp';
+import {useTranslation} from 'hooks/useTranslation';
+import {changeProjectStatus, markProjectShared} from 'store/projects/commands';
+import {getProject} from 'store/projects/queries';
+import {getSettings} from 'store/settings/queries';
+import {useFileShare} from './useFileShare';
 
-/** Creates and shares one file at a time. `onSent` runs before the status question. */
-export function useProjectExport(projectId, onSent) {
-  const services = useServices();
+// Otherwise a double tap on the previous dialog's Yes also answers this one.
+const STATUS_QUESTION_DELAY_MS = 400;
+
+/** Shares the project and records the share. `onSent` runs before the status question. */
+export function useProjectExport({projectId, format, onSent}) {
+  const {t} = useTranslation();
   const store = useStore();
-  const {confirmSent, recordShare} = useShareFollowUp(projectId);
-  // 'idle', 'creating' or 'sharing'.
-  const [phase, setPhase] = useState('idle');
-  const [percent, setPercent] = useState(0);
-  const [error, setError] = useState(null);
-  const controllerRef = useRef(null);
+  const confirm = useConfirm();
 
-  useEffect(() => () => controllerRef.current?.abort(), []);
+  function askQuestion(key, params) {
+    return confirm({
+      title: t(`exportSheet.${key}.title`),
+      message: t(`exportSheet.${key}.message`, params),
+      confirmLabel: t(`exportSheet.${key}.confirm`),
+      cancelLabel: t(`exportSheet.${key}.cancel`),
+    });
+  }
 
-  async function createFile(format, signal) {
-    // A locked phone suspends the app in the middle of a long export.
-    services.keepAwake.setKeepAwake(true);
-    try {
-      return await exportProject(store, {
-        projectId,
-        format,
-        services,
-        signal,
-        onProgress: fraction => setPercent(Math.floor(fraction * 100)),
-      });
-    } finally {
-      services.keepAwake.setKeepAwake(false);
+  async function shouldActivate() {
+    // Read now, since sync may have changed the status during the share.
+    const {name, status} = await getProject(store, projectId);
+    const {autoActivate} = await getSettings(store);
+    if (status !== 'draft') {
+      return false;
+    }
+    if (autoActivate) {
+      return true;
+    }
+    await new Promise(resolve => setTimeout(resolve, STATUS_QUESTION_DELAY_MS));
+    return askQuestion('activate', {name});
+  }
+
+  async function recordShare(contentRevision) {
+    await markProjectShared(store, projectId, contentRevision);
+    if (await shouldActivate()) {
+      await changeProjectStatus(store, projectId, 'active');
+      showToast(t('exportSheet.sharedAndActivated'));
+    } else {
+      showToast(t('exportSheet.shared'));
     }
   }
 
-  async function createAndShare(format, signal) {
-    setError(null);
-    setPercent(0);
-    setPhase('creating');
-    try {
-      const file = await createFile(format, signal);
-      setPhase('sharing');
-      return {file, shareResult: await shareExport(services, file)};
-    } catch (exportError) {
-      setError(isCancellation(exportError) ? null : exportError);
-      return {file: null, shareResult: 'cancelled'};
-    } finally {
-      setPhase('idle');
-    }
-  }
-
-  async function startExport(format) {
-    if (controllerRef.current) {
-      return;
-    }
-    controllerRef.current = new AbortController();
-    const {signal} = controllerRef.current;
-    const {file, shareResult} = await createAndShare(format, signal);
-    controllerRef.current = null;
-    if (await confirmSent(shareResult)) {
+  async function handleShared({contentRevision}, shareResult) {
+    if (shareResult === 'completed' || (await askQuestion('wasSent'))) {
       onSent();
-      await recordShare(file.contentRevision);
+      await writeWithRetry(() => recordShare(contentRevision));
     }
   }
 
-  return {
-    exportState: {phase, percent, error},
-    startExport,
-    cancelExport: () => controllerRef.current?.abort(),
-    clearError: () => setError(null),
-  };
+  return useFileShare({
+    createFile: jobOptions =>
+      exportProject(store, {projectId, format, ...jobOptions}),
+    onShared: handleShared,
+  });
 }

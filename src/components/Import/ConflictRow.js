@@ -2,8 +2,8 @@ import {View} from 'react-native';
 import {Card} from 'common/Card/Card';
 import {SegmentedControl} from 'common/SegmentedControl/SegmentedControl';
 import {BodyStrong, Caption} from 'common/Text/Text';
+import {describeContents} from 'exports/describeContents';
 import {useTranslation} from 'hooks/useTranslation';
-import {describeContents} from './describeContents';
 import {useStyles} from './styles';
 
 export function ConflictRow({conflict, isAccepted, onChange}) {

@@ -2,8 +2,8 @@ import {View} from 'react-native';
 import {Card} from 'common/Card/Card';
 import {Icon} from 'common/Icon/Icon';
 import {BodyStrong, Caption} from 'common/Text/Text';
+import {describeContents} from 'exports/describeContents';
 import {useTranslation} from 'hooks/useTranslation';
-import {describeContents} from './describeContents';
 import {describeImportError} from './describeImportError';
 import {useStyles} from './styles';
 

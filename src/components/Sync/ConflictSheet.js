@@ -7,7 +7,7 @@ import {useTranslation} from 'hooks/useTranslation';
 import {formatDateTime} from 'localization/formatDate';
 import {useStyles} from './styles';
 
-/** The frame that the comparisons of readings and of sets share. */
+/** The layout that the comparisons of readings and of sets share. */
 export function ConflictSheet({
   title,
   conflict,

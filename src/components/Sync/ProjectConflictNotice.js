@@ -1,19 +1,13 @@
-import {useState} from 'react';
 import {Notice} from 'common/Notice/Notice';
-import {useStoreQuery} from 'hooks/useStoreQuery';
 import {useTranslation} from 'hooks/useTranslation';
-import {listConflictedOpenings} from 'store/sync/conflicts';
 import {ConflictListSheet} from './ConflictListSheet';
+import {useConflictList} from './useConflictList';
 
-/** Leads to the project's openings with a conflict, so that none is ordered unseen. */
-export function ProjectConflictNotice({projectId, style}) {
+/** Counts the project's openings with a conflict, so that none is ordered unseen. */
+export function ProjectConflictNotice({projectId, detail, isPressable = true}) {
   const {t} = useTranslation();
-  const {data: openings = []} = useStoreQuery(
-    listConflictedOpenings,
-    projectId,
-  );
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
-  if (openings.length === 0) {
+  const {openingCount, showSheet, sheetProps} = useConflictList(projectId);
+  if (openingCount === 0) {
     return null;
   }
   return (
@@ -21,16 +15,11 @@ export function ProjectConflictNotice({projectId, style}) {
       <Notice
         tone="warning"
         icon="history"
-        title={t('sync.conflicts.openingCount', {count: openings.length})}
-        detail={t('sync.conflicts.cause')}
-        onPress={() => setIsSheetVisible(true)}
-        style={style}
+        title={t('sync.conflicts.openingCount', {count: openingCount})}
+        detail={detail ?? t('sync.conflicts.cause')}
+        onPress={isPressable ? showSheet : undefined}
       />
-      <ConflictListSheet
-        openings={openings}
-        isVisible={isSheetVisible}
-        onClose={() => setIsSheetVisible(false)}
-      />
+      <ConflictListSheet {...sheetProps} />
     </>
   );
 }

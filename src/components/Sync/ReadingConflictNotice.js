@@ -15,7 +15,6 @@ export function ReadingConflictNotice({
   project,
   readings,
   onRestore,
-  style,
 }) {
   const {t} = useTranslation();
   const {data: conflicts = []} = useStoreQuery(listOpeningConflicts, openingId);
@@ -49,7 +48,6 @@ export function ReadingConflictNotice({
         )}
         detail={t('sync.conflicts.noticeDetail')}
         onPress={() => setShownConflictId(conflict.id)}
-        style={style}
       />
       {conflict.readings ? (
         <ReadingConflictSheet

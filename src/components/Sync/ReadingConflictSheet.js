@@ -23,7 +23,7 @@ export function ReadingConflictSheet({
   const [isRestoredByField, setIsRestoredByField] = useState({});
   const fields = listLostFields(conflict.readings, readings);
   const restoredFields = fields.filter(field => isRestoredByField[field]);
-  const count = restoredFields.length;
+  const restoredCount = restoredFields.length;
 
   const describeReading = valueMm => [
     {
@@ -38,7 +38,7 @@ export function ReadingConflictSheet({
     const restoredReadings = Object.fromEntries(
       restoredFields.map(field => [field, conflict.readings[field]]),
     );
-    if (count > 0) {
+    if (restoredCount > 0) {
       await onRestore(restoredReadings);
     }
     await resolveConflict(store, conflict, restoredReadings);
@@ -50,8 +50,8 @@ export function ReadingConflictSheet({
       conflict={conflict}
       title={t('sync.conflicts.readingsTitle')}
       confirmLabel={
-        count > 0
-          ? t('sync.conflicts.restoreReadings', {count})
+        restoredCount > 0
+          ? t('sync.conflicts.restoreReadings', {count: restoredCount})
           : t('sync.conflicts.keepReadings')
       }
       onConfirm={applyChoice}

@@ -21,7 +21,11 @@ export function SetConflictSheet({conflict, project, isVisible, onClose}) {
   });
 
   async function applyChoice() {
-    await (isRestored ? restoreWindowSet : resolveConflict)(store, conflict);
+    if (isRestored) {
+      await restoreWindowSet(store, conflict);
+    } else {
+      await resolveConflict(store, conflict);
+    }
     onClose();
   }
 

@@ -1,17 +1,15 @@
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 import {BackupRows} from 'components/Backup/BackupRows';
 import {resolvePath} from 'store/files/paths';
 import {getProject} from 'store/projects/queries';
 import {PROJECT, createDevice} from '../../imports/support/fixtures';
 import {renderWithProviders} from '../../support/renderApp';
-
-const press = async name =>
-  fireEvent.press(await screen.findByRole('button', {name}));
+import {pressControl} from '../../support/userActions';
 
 async function openBackupSheet() {
   const device = await createDevice([PROJECT]);
   await renderWithProviders(<BackupRows />, {services: device.services});
-  await press(/^Back up all projects/);
+  await pressControl(/^Back up all projects/);
   return device;
 }
 
@@ -26,7 +24,7 @@ test('with no projects, the row is disabled and says why', async () => {
 test('a shared backup does not mark a project as shared', async () => {
   const {store, projectIds} = await openBackupSheet();
 
-  await press('Share ZIP');
+  await pressControl('Share ZIP');
 
   await screen.findByText('Backup shared');
   expect(await getProject(store, projectIds[0])).toMatchObject({
@@ -39,7 +37,7 @@ test('a cancelled share removes the backup file', async () => {
   const {shareSheet, fileSystem} = (await openBackupSheet()).services;
   shareSheet.queueResult('cancelled');
 
-  await press('Share ZIP');
+  await pressControl('Share ZIP');
 
   await waitFor(() => expect(shareSheet.sharedFiles).toHaveLength(1));
   await waitFor(() =>
@@ -51,7 +49,7 @@ test('an unknown share result asks the user to check', async () => {
   const {services} = await openBackupSheet();
   services.shareSheet.queueResult('unknown');
 
-  await press('Share ZIP');
+  await pressControl('Share ZIP');
 
   expect(
     await screen.findByText('Check that the backup arrived'),
@@ -62,7 +60,7 @@ test('a file that the backup lacks is named', async () => {
   const {fileSystem} = (await openBackupSheet()).services;
   await fileSystem.removePath(resolvePath(fileSystem, 'attachments'));
 
-  await press('Share ZIP');
+  await pressControl('Share ZIP');
 
   expect(
     await screen.findByText('Flat 4B, Tür: plan.pdf is missing'),
@@ -73,7 +71,7 @@ test('a full disk is named', async () => {
   const {services} = await openBackupSheet();
   services.disk.setFull(true);
 
-  await press('Share ZIP');
+  await pressControl('Share ZIP');
 
   expect(await screen.findByText(/not enough storage/)).toBeOnTheScreen();
 });

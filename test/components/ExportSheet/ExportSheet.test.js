@@ -1,6 +1,7 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {useState} from 'react';
 import {ExportSheet} from 'components/ExportSheet/ExportSheet';
+import {deleteProject} from 'store/projects/commands';
 import {getProjectOverview} from 'store/projects/contents';
 import {getProject} from 'store/projects/queries';
 import {runSync} from 'sync/runSync';
@@ -13,6 +14,7 @@ import {
 } from '../../exports/support/fixtures';
 import {TEST_START_TIME} from '../../support/createTestServices';
 import {renderWithProviders} from '../../support/renderApp';
+import {pressControl} from '../../support/userActions';
 
 function OpenSheet({projectId}) {
   const [isVisible, setIsVisible] = useState(true);
@@ -33,6 +35,7 @@ async function renderSheet({services, projectId}) {
   await screen.findByText('Export Flat 4B');
   return {
     services,
+    removeProject: () => deleteProject(store, projectId),
     readProject: () => getProject(store, projectId),
     readOverview: () => getProjectOverview(store, projectId),
   };
@@ -41,11 +44,6 @@ async function renderSheet({services, projectId}) {
 const openSheet = async (project, settings) =>
   renderSheet(await setUpProject(project, settings));
 
-async function press(name, role = 'button') {
-  const control = await screen.findByRole(role, {name});
-  await act(async () => fireEvent.press(control));
-}
-
 async function waitUntilShareEnds({shareSheet}) {
   await waitFor(() => expect(shareSheet.sharedFiles).toHaveLength(1));
   await screen.findByRole('button', {name: 'Share PDF', busy: false});
@@ -53,7 +51,7 @@ async function waitUntilShareEnds({shareSheet}) {
 
 async function startStalledConversion({pdfRenderer}) {
   pdfRenderer.queueResult(new Promise(() => {}));
-  await press('Share PDF');
+  await pressControl('Share PDF');
   await waitFor(() => expect(pdfRenderer.renderedHtml).toHaveLength(1));
 }
 
@@ -84,8 +82,8 @@ test('the sheet names a missing photo', async () => {
 test('the chosen format is shared', async () => {
   const {services} = await openSheet({status: 'active'});
 
-  await press('JSON', 'radio');
-  await press('Share JSON');
+  await pressControl('JSON', 'radio');
+  await pressControl('Share JSON');
 
   await screen.findByText('Project shared');
   expect(services.shareSheet.sharedFiles).toMatchObject([
@@ -96,7 +94,7 @@ test('the chosen format is shared', async () => {
 test('a completed share records its time and the shared revision', async () => {
   const {readOverview} = await openSheet({status: 'closed'});
 
-  await press('Share PDF');
+  await pressControl('Share PDF');
 
   await screen.findByText('Project shared');
   const {project, contentRevision} = await readOverview();
@@ -110,7 +108,7 @@ test('a completed share records its time and the shared revision', async () => {
 test('auto-activate makes a shared Draft Active without a question', async () => {
   const {readProject} = await openSheet({}, {autoActivate: true});
 
-  await press('Share PDF');
+  await pressControl('Share PDF');
 
   await screen.findByText('Shared and marked as Active');
   expect((await readProject()).status).toBe('active');
@@ -123,9 +121,9 @@ test.each([
   'the answer "%s" to the status question is applied',
   async (answer, toast, status) => {
     const {readProject} = await openSheet();
-    await press('Share PDF');
+    await pressControl('Share PDF');
 
-    await press(answer);
+    await pressControl(answer);
 
     await screen.findByText(toast);
     expect((await readProject()).status).toBe(status);
@@ -136,19 +134,40 @@ test('a cancelled share changes nothing', async () => {
   const {services, readProject} = await openSheet({}, {autoActivate: true});
   services.shareSheet.queueResult('cancelled');
 
-  await press('Share PDF');
+  await pressControl('Share PDF');
 
   await waitUntilShareEnds(services);
   expect(await readProject()).toMatchObject({status: 'draft', sharedAt: null});
 });
 
+test('a cancelled share removes the file', async () => {
+  const {services} = await openSheet();
+  const {shareSheet, fileSystem} = services;
+  shareSheet.queueResult('cancelled');
+
+  await pressControl('Share PDF');
+
+  await waitUntilShareEnds(services);
+  expect(fileSystem.listFilePaths(fileSystem.cacheDirectory)).toEqual([]);
+});
+
+test('an unknown result keeps the file, which the receiving app may read late', async () => {
+  const {shareSheet, fileSystem} = (await openSheet()).services;
+  shareSheet.queueResult('unknown');
+
+  await pressControl('Share PDF');
+
+  await screen.findByText('Was the file sent?');
+  expect(fileSystem.listFilePaths(fileSystem.cacheDirectory)).toHaveLength(1);
+});
+
 test('an unknown result counts as a share after Yes', async () => {
   const {services, readProject} = await openSheet({}, {autoActivate: true});
   services.shareSheet.queueResult('unknown');
-  await press('Share PDF');
+  await pressControl('Share PDF');
   await screen.findByText('Was the file sent?');
 
-  await press('Yes');
+  await pressControl('Yes');
 
   await screen.findByText('Shared and marked as Active');
   expect((await readProject()).sharedAt).toBe(TEST_START_TIME);
@@ -157,9 +176,9 @@ test('an unknown result counts as a share after Yes', async () => {
 test('an unknown result changes nothing after No', async () => {
   const {services, readProject} = await openSheet({}, {autoActivate: true});
   services.shareSheet.queueResult('unknown');
-  await press('Share PDF');
+  await pressControl('Share PDF');
 
-  await press('No');
+  await pressControl('No');
 
   await waitUntilShareEnds(services);
   expect(await readProject()).toMatchObject({status: 'draft', sharedAt: null});
@@ -193,7 +212,7 @@ test('Cancel ends the export without a share or an error', async () => {
   await startStalledConversion(services);
   expect(screen.getByRole('progressbar')).toBeOnTheScreen();
 
-  await press('Cancel');
+  await pressControl('Cancel');
 
   await screen.findByRole('button', {name: 'Share PDF', busy: false});
   expect(services.shareSheet.sharedFiles).toEqual([]);
@@ -205,7 +224,7 @@ test('closing the sheet cancels the export and lets the screen sleep', async () 
   await startStalledConversion(services);
   expect(services.keepAwake.isEnabled).toBe(true);
 
-  await press('Close');
+  await pressControl('Close');
 
   await waitFor(() => expect(services.keepAwake.isEnabled).toBe(false));
 });
@@ -214,7 +233,7 @@ test('a full disk gives a message', async () => {
   const {services} = await openSheet();
   services.disk.setFull(true);
 
-  await press('Share PDF');
+  await pressControl('Share PDF');
 
   expect(await screen.findByText(/not enough storage/)).toBeOnTheScreen();
 });
@@ -222,17 +241,30 @@ test('a full disk gives a message', async () => {
 test('a share that cannot be recorded can be retried', async () => {
   const {services, readProject} = await openSheet({status: 'active'});
   services.shareSheet.queueResult('unknown');
-  await press('Share PDF');
+  await pressControl('Share PDF');
   await screen.findByText('Was the file sent?');
   services.disk.setFull(true);
-  await press('Yes');
+  await pressControl('Yes');
   await screen.findByText(/storage is full/);
   services.disk.setFull(false);
 
-  await press('Retry');
+  await pressControl('Retry');
 
   await screen.findByText('Project shared');
   expect((await readProject()).sharedAt).toBe(TEST_START_TIME);
+});
+
+test('a project that was deleted during the share offers no Retry', async () => {
+  const {services, removeProject} = await openSheet();
+  services.shareSheet.queueResult('unknown');
+  await pressControl('Share PDF');
+  await screen.findByText('Was the file sent?');
+  await act(removeProject);
+
+  await pressControl('Yes');
+
+  await screen.findByText(/This was deleted/);
+  expect(screen.queryByRole('button', {name: 'Retry'})).toBeNull();
 });
 
 test('an unresolved sync conflict is shown before sharing', async () => {
@@ -246,5 +278,5 @@ test('an unresolved sync conflict is shown before sharing', async () => {
 
   expect(
     await screen.findByText('1 opening has sizes to compare'),
-  ).toBeTruthy();
+  ).toBeOnTheScreen();
 });

@@ -1,4 +1,4 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {ReadingConflictNotice} from 'components/Sync/ReadingConflictNotice';
 import {pickReadings} from 'domain/readingFields';
 import {updateOpening} from 'store/openings/commands';
@@ -10,6 +10,7 @@ import {createRemoteDevice} from '../../../dev/fakes/sync/createRemoteDevice';
 import {seedProjects} from '../../../dev/samples/seedProjects';
 import {createTestStore} from '../../support/createTestStore';
 import {renderWithProviders} from '../../support/renderApp';
+import {pressControl} from '../../support/userActions';
 
 const OPENING = {
   wTop: 1200,
@@ -18,9 +19,6 @@ const OPENING = {
   windowSet: {elements: [{width: 800, height: 1400}]},
 };
 const NOTICE_NAME = /Sync replaced/;
-
-const press = (role, name) =>
-  act(async () => fireEvent.press(screen.getByRole(role, {name})));
 
 /** `action` names the edit that the second device makes concurrently. */
 async function renderNotice(action, projectValues = {}) {
@@ -51,7 +49,7 @@ test('nothing is shown without a conflict', async () => {
 
 test('only the readings that differ are compared, in the units of the project', async () => {
   await renderNotice('injectReadingConflict', {units: 'cm'});
-  await press('button', NOTICE_NAME);
+  await pressControl(NOTICE_NAME);
   expect(
     screen.getAllByRole('radio').map(radio => radio.props.accessibilityLabel),
   ).toEqual([
@@ -64,17 +62,17 @@ test('only the readings that differ are compared, in the units of the project', 
 
 test('only the chosen reading is restored', async () => {
   const {onRestore} = await renderNotice('injectReadingConflict');
-  await press('button', NOTICE_NAME);
-  await press('radio', 'Width top (mm), Replaced, 1200');
-  await press('button', 'Restore 1 reading');
+  await pressControl(NOTICE_NAME);
+  await pressControl('Width top (mm), Replaced, 1200', 'radio');
+  await pressControl('Restore 1 reading');
   expect(onRestore.mock.calls).toEqual([[{wTop: 1200}]]);
   expect(screen.queryByText(NOTICE_NAME)).toBeNull();
 });
 
 test('keeping the current readings removes the notice', async () => {
   const {onRestore} = await renderNotice('injectReadingConflict');
-  await press('button', NOTICE_NAME);
-  await press('button', 'Keep current readings');
+  await pressControl(NOTICE_NAME);
+  await pressControl('Keep current readings');
   expect(onRestore).not.toHaveBeenCalled();
   expect(screen.queryByText(NOTICE_NAME)).toBeNull();
 });
@@ -82,9 +80,9 @@ test('keeping the current readings removes the notice', async () => {
 test('a failed restore keeps the offer', async () => {
   const {onRestore} = await renderNotice('injectReadingConflict');
   onRestore.mockRejectedValueOnce(new Error('database or disk is full'));
-  await press('button', NOTICE_NAME);
-  await press('radio', 'Width top (mm), Replaced, 1200');
-  await press('button', 'Restore 1 reading');
+  await pressControl(NOTICE_NAME);
+  await pressControl('Width top (mm), Replaced, 1200', 'radio');
+  await pressControl('Restore 1 reading');
   expect(
     screen.getByRole('radio', {name: 'Width top (mm), Replaced, 1200'}),
   ).toBeChecked();
@@ -92,7 +90,7 @@ test('a failed restore keeps the offer', async () => {
 
 test('a Closed project shows the readings but offers no choice', async () => {
   await renderNotice('injectReadingConflict', {status: 'closed'});
-  await press('button', NOTICE_NAME);
+  await pressControl(NOTICE_NAME);
   expect(
     screen.getByRole('radio', {name: 'Width top (mm), Replaced, 1200'}),
   ).toBeDisabled();
@@ -103,9 +101,9 @@ test('a Closed project shows the readings but offers no choice', async () => {
 
 test('a replaced set is restored', async () => {
   const {store, openingId} = await renderNotice('injectSetConflict');
-  await press('button', NOTICE_NAME);
-  await press('radio', /Replaced, 800 × 1400/);
-  await press('button', 'Restore the replaced set');
+  await pressControl(NOTICE_NAME);
+  await pressControl(/Replaced, 800 × 1400/, 'radio');
+  await pressControl('Restore the replaced set');
   expect((await getWindowSet(store, openingId)).elements).toMatchObject([
     {width: 800},
   ]);

@@ -3,6 +3,11 @@ import {AppState} from 'react-native';
 import {SyncSettings} from 'components/Sync/SyncSettings';
 import {unsupportedSyncStore} from 'services/syncStore/unsupportedSyncStore';
 import {listProjects} from 'store/projects/queries';
+import {
+  listConflictedOpenings,
+  listOpeningConflicts,
+  resolveConflict,
+} from 'store/sync/conflicts';
 import {createRemoteDevice} from '../../../dev/fakes/sync/createRemoteDevice';
 import {seedProjects} from '../../../dev/samples/seedProjects';
 import {createTestServices} from '../../support/createTestServices';
@@ -127,4 +132,21 @@ test('an opening with a conflict is listed', async () => {
   await runPasses();
   await pressButton(/1 opening has sizes to compare/);
   expect(screen.getByRole('button', {name: 'W1'})).toHaveTextContent(/Flat 4B/);
+});
+
+test('a list that another device emptied stays closed at the next conflict', async () => {
+  const {services, store} = await renderSynced();
+  const remoteDevice = createRemoteDevice(services);
+  await remoteDevice.injectReadingConflict();
+  await runPasses();
+  await pressButton(/1 opening has sizes to compare/);
+  const [opening] = await listConflictedOpenings(store);
+  const [conflict] = await listOpeningConflicts(store, opening.id);
+  await act(() => resolveConflict(store, conflict));
+
+  await remoteDevice.injectReadingConflict();
+  await runPasses();
+
+  expect(screen.queryByText('Sizes to compare')).toBeNull();
+  expect(screen.getByText('1 opening has sizes to compare')).toBeOnTheScreen();
 });
