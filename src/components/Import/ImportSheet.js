@@ -13,7 +13,7 @@ function ImportStep({importState, onChooseFile, onClose}) {
         <ConflictChoice
           conflicts={conflicts}
           newCount={newCount}
-          onContinue={importState.accept}
+          onContinue={importState.acceptConflicts}
         />
       );
     case 'finished':

@@ -10,8 +10,8 @@ const isUnsaved = ({outcome}) =>
 
 /**
  * Runs one import at a time. `importState.phase` is 'idle', 'running',
- * 'choosing' (with `conflicts`, `newCount` and `accept`), 'cancelling',
- * 'finished' (with `results`) or 'failed' (with `error`).
+ * 'choosing' (with `conflicts`, `newCount` and `acceptConflicts`),
+ * 'cancelling', 'finished' (with `results`) or 'failed' (with `error`).
  */
 export function useImportRun() {
   const services = useServices();
@@ -25,12 +25,22 @@ export function useImportRun() {
 
   function resolveConflicts(question) {
     return new Promise(resolve => {
-      function accept(indexes) {
+      function acceptConflicts(indexes) {
         setState({phase: 'running'});
         resolve(indexes);
       }
-      setState({phase: 'choosing', ...question, accept});
+      setState({phase: 'choosing', ...question, acceptConflicts});
     });
+  }
+
+  async function pickFile() {
+    try {
+      return await services.documentPicker.pickDocument({kind: 'import'});
+    } catch (error) {
+      // The failure must not be shown under the previous file's name.
+      setFileName(null);
+      throw error;
+    }
   }
 
   async function runImport(pickedDocument, signal) {
@@ -62,9 +72,7 @@ export function useImportRun() {
     }
     controllerRef.current = new AbortController();
     try {
-      const pickedDocument = await services.documentPicker.pickDocument({
-        kind: 'import',
-      });
+      const pickedDocument = await pickFile();
       if (pickedDocument) {
         await runImport(pickedDocument, controllerRef.current.signal);
       }

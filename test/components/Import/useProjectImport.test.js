@@ -1,4 +1,4 @@
-import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 import {BackupRows} from 'components/Backup/BackupRows';
 import {deleteProject} from 'store/projects/commands';
 import {listProjects} from 'store/projects/queries';
@@ -8,10 +8,10 @@ import {
   createDevice,
   exportBytes,
 } from '../../imports/support/fixtures';
+import {pauseNextCall} from '../../support/mediaFixtures';
 import {renderWithProviders} from '../../support/renderApp';
+import {pressControl} from '../../support/userActions';
 
-const press = async (name, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, {name}));
 const listNames = async store =>
   (await listProjects(store)).map(({name}) => name).sort();
 const waitForClose = () =>
@@ -20,7 +20,7 @@ const waitForClose = () =>
 async function startImport(content, services) {
   const app = await renderWithProviders(<BackupRows />, {services});
   app.services.documentPicker.queueResult({content, name: 'picked.zip'});
-  await press(/^Import project/);
+  await pressControl(/^Import project/);
   return app;
 }
 
@@ -43,7 +43,7 @@ test('a JSON file says how many photos and attachments it lacks', async () => {
 test('an existing project is skipped by default', async () => {
   await startConflictingImport();
 
-  await press('Continue');
+  await pressControl('Continue');
 
   expect(await screen.findByText('Skipped')).toBeOnTheScreen();
 });
@@ -51,8 +51,8 @@ test('an existing project is skipped by default', async () => {
 test('Import all keeps both of each project', async () => {
   const {store} = await startConflictingImport([{name: 'A'}, {name: 'B'}]);
 
-  await press('Import all');
-  await press('Continue');
+  await pressControl('Import all');
+  await pressControl('Continue');
 
   await screen.findByText('2 projects imported');
   expect(await listNames(store)).toEqual([
@@ -70,7 +70,7 @@ test('a deleted project is restored by default', async () => {
   const {store} = await startImport(content, device.services);
 
   await screen.findByText('Deleted earlier');
-  await press('Continue');
+  await pressControl('Continue');
 
   await screen.findByText('1 project imported');
   expect(await listNames(store)).toEqual(['Flat 4B']);
@@ -78,9 +78,9 @@ test('a deleted project is restored by default', async () => {
 
 test('closing the question imports nothing and lets the screen lock again', async () => {
   const {store, services} = await startConflictingImport();
-  await press('Keep both', 'radio');
+  await pressControl('Keep both', 'radio');
 
-  await press('Close');
+  await pressControl('Close');
 
   await waitForClose();
   expect(await listNames(store)).toEqual(['Flat 4B']);
@@ -94,28 +94,35 @@ test('another file can be chosen after a refusal', async () => {
     content: await createBackupBytes(await createDevice([PROJECT])),
   });
 
-  await press('Choose another file');
+  await pressControl('Choose another file');
 
   expect(await screen.findByText('1 project imported')).toBeOnTheScreen();
 });
 
+test('a picker failure does not name the previous file', async () => {
+  const {services} = await startImport('label,width');
+  await screen.findByText(/holds no Mullion project/);
+  services.documentPicker.queueResult(new Error('The picker failed'));
+
+  await pressControl('Choose another file');
+
+  await screen.findByText(/That did not work/);
+  expect(screen.queryByText('picked.zip')).toBeNull();
+});
+
 test('Cancel during the import closes the sheet and leaves no file', async () => {
   const {services} = await createDevice();
-  let finishWrite;
-  const writeStarted = new Promise(resolveStart => {
-    jest.spyOn(services.fileSystem, 'appendFile').mockImplementationOnce(() => {
-      resolveStart();
-      return new Promise(resolve => (finishWrite = resolve));
-    });
-  });
+  const resumeWrite = pauseNextCall(services.fileSystem, 'appendFile');
   await startImport(
     await createBackupBytes(await createDevice([PROJECT])),
     services,
   );
-  await act(() => writeStarted);
+  await waitFor(() =>
+    expect(services.fileSystem.appendFile).toHaveBeenCalled(),
+  );
 
-  await press('Cancel');
-  finishWrite();
+  await pressControl('Cancel');
+  resumeWrite();
 
   await waitForClose();
   expect(services.fileSystem.listFilePaths()).toEqual([]);
