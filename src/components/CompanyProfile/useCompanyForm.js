@@ -5,6 +5,7 @@ import {useForm} from 'react-hook-form';
 import {showToast} from 'common/Toast/showToast';
 import {companyProfileSchema} from 'domain/schemas';
 import {useDiscardGuard} from 'hooks/useDiscardGuard';
+import {useIsMountedRef} from 'hooks/useIsMountedRef';
 import {useSettings} from 'hooks/useSettings';
 import {useStore} from 'hooks/useStore';
 import {useTranslation} from 'hooks/useTranslation';
@@ -17,6 +18,7 @@ export function useCompanyForm() {
   const {t} = useTranslation();
   const store = useStore();
   const navigation = useNavigation();
+  const isMountedRef = useIsMountedRef();
   const settings = useSettings();
   const logo = useLogoDraft(settings.logoPath);
   const [saveError, setSaveError] = useState(null);
@@ -40,8 +42,11 @@ export function useCompanyForm() {
       return;
     }
     showToast(t('companyProfile.saved'));
-    allowLeave();
-    navigation.goBack();
+    // After Back during the write, goBack would close the screen below.
+    if (isMountedRef.current) {
+      allowLeave();
+      navigation.goBack();
+    }
   }
 
   return {

@@ -89,6 +89,16 @@ test('leaves no file when the user goes back while the logo is converted', async
   expect(services.fileSystem.listFilePaths()).toEqual([]);
 });
 
+test('a save that ends after Back closes no other screen', async () => {
+  const {services, navigation} = await renderRoute(ROUTES.Settings);
+  await pressControl(/^Company details/);
+  const resumeWrite = pauseNextCall(services.database, 'executeBatch');
+  await pressControl('Save');
+  await pressControl('Back');
+  await act(async () => resumeWrite());
+  expect(navigation.getCurrentRoute().name).toBe(ROUTES.Settings);
+});
+
 test('says when the picked logo is unreadable', async () => {
   const {services} = await renderProfile();
   await pickLogo(services, {bytes: new Uint8Array(9)});
