@@ -4,6 +4,10 @@ import {EmptyState} from 'common/EmptyState/EmptyState';
 import {Header} from 'common/Header/Header';
 import {QueryState} from 'common/QueryState/QueryState';
 import {Screen} from 'common/Screen/Screen';
+import {
+  FILE_STATE_ICONS,
+  getFileState,
+} from 'components/OpeningMedia/fileStates';
 import {useStoredFiles} from 'hooks/useStoredFiles';
 import {useStoreQuery} from 'hooks/useStoreQuery';
 import {useTranslation} from 'hooks/useTranslation';
@@ -27,11 +31,11 @@ export function DimensionLines({navigation, route}) {
     if (!photo) {
       return <QueryState query={query} />;
     }
-    if (photo.isDownloading || storedFiles.isMissing(photo.filePath)) {
-      const fileState = photo.isDownloading ? 'downloading' : 'missing';
+    const fileState = getFileState(photo, storedFiles);
+    if (fileState !== 'ready') {
       return (
         <EmptyState
-          icon={photo.isDownloading ? 'cloud' : 'file-x'}
+          icon={FILE_STATE_ICONS[fileState]}
           title={t(`fileStates.${fileState}.title`)}
           message={t(`fileStates.${fileState}.detail`)}
         />

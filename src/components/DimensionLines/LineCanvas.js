@@ -9,7 +9,7 @@ import {spacing} from 'theme/metrics';
 import {useStyles} from './styles';
 import {useLineGesture} from './useLineGesture';
 
-/** Centres the photo, with a margin from which a finger reaches its very edge. */
+/** Centres the photo, with a margin so that a drag can start at its edge. */
 function getPhotoFrame(photo, canvas) {
   const {width, height} = fitSize(photo, {
     width: Math.max(canvas.width - 2 * spacing.lg, 0),

@@ -11,13 +11,9 @@ export function LineChips({editor, describeLine, isReadOnly, isWrapping}) {
   function renderChip(line, index) {
     const number = index + 1;
     const label = describeLine(line);
-    const name = t(
-      label ? 'dimensionLines.nameWithLabel' : 'dimensionLines.name',
-      {
-        number,
-        label,
-      },
-    );
+    const name = label
+      ? t('dimensionLines.nameWithLabel', {number, label})
+      : t('dimensionLines.name', {number});
     const isSelected = index === selectedIndex;
     return (
       <Chip

@@ -14,10 +14,10 @@ function getHint({hasLines, isReadOnly}) {
   return {icon: 'pencil-ruler', title: 'dimensionLines.drawTitle', detail};
 }
 
-export function LineHint(props) {
+export function LineHint({hasLines, isReadOnly}) {
   const {t} = useTranslation();
   const styles = useStyles();
-  const {icon, title, detail} = getHint(props);
+  const {icon, title, detail} = getHint({hasLines, isReadOnly});
   return (
     <View style={styles.hint}>
       <View style={styles.hintIcon}>

@@ -10,7 +10,7 @@ import {useStoredLines} from './useStoredLines';
 export function useLineEditor(photo) {
   const {t} = useTranslation();
   const confirm = useConfirm();
-  const {lines, error, saveLines} = useStoredLines(photo);
+  const {lines, error, saveLines, removeLine} = useStoredLines(photo);
   const [selectedIndex, selectLine] = useState(null);
   const [labelIndex, setLabelIndex] = useState(null);
 
@@ -69,7 +69,7 @@ export function useLineEditor(photo) {
       });
       if (isConfirmed) {
         selectLine(null);
-        await saveLines(lines.filter((line, index) => index !== selectedIndex));
+        await removeLine(lines[selectedIndex]);
       }
     },
   };

@@ -1,4 +1,5 @@
-import {useState} from 'react';
+import {dequal} from 'dequal';
+import {useEffect, useRef, useState} from 'react';
 import {useDiscardGuard} from 'hooks/useDiscardGuard';
 import {useStore} from 'hooks/useStore';
 import {updatePhoto} from 'store/photos/commands';
@@ -11,9 +12,15 @@ export function useStoredLines(photo) {
   useDiscardGuard(error !== null);
 
   // Once the query returns the draft, later changes from sync show again.
-  if (JSON.stringify(draftLines) === JSON.stringify(photo.dimensionLines)) {
+  if (dequal(draftLines, photo.dimensionLines)) {
     setDraftLines(null);
   }
+
+  const lines = draftLines ?? photo.dimensionLines;
+  const latestLinesRef = useRef(lines);
+  useEffect(() => {
+    latestLinesRef.current = lines;
+  });
 
   async function saveLines(dimensionLines) {
     setDraftLines(dimensionLines);
@@ -25,5 +32,16 @@ export function useStoredLines(photo) {
     }
   }
 
-  return {lines: draftLines ?? photo.dimensionLines, error, saveLines};
+  /** Matches by value, because sync can change the list while a dialog is open. */
+  function removeLine(removedLine) {
+    const latestLines = latestLinesRef.current;
+    const removedIndex = latestLines.findIndex(line =>
+      dequal(line, removedLine),
+    );
+    return saveLines(
+      latestLines.filter((line, index) => index !== removedIndex),
+    );
+  }
+
+  return {lines, error, saveLines, removeLine};
 }

@@ -6,6 +6,7 @@ import {
 } from 'react-native-gesture-handler/jest-utils';
 import {ROUTES} from 'navigation/routes';
 import {updateOpening} from 'store/openings/commands';
+import {updatePhoto} from 'store/photos/commands';
 import {getPhoto, listPhotos} from 'store/photos/queries';
 import {
   createPhotoSeed,
@@ -45,7 +46,7 @@ async function renderLines(dimensionLines, project) {
     fireEvent(canvas, 'layout', {nativeEvent: {layout: CANVAS}}),
   );
   const getLines = async () => (await getPhoto(store, photo.id)).dimensionLines;
-  return {services, store, openingId, getLines};
+  return {services, store, openingId, photoId: photo.id, getLines};
 }
 
 /** `start` and `end` are `[x, y]` fractions of the photo. */
@@ -67,7 +68,7 @@ test('stores a drawn line as fractions of the photo, with its reading', async ()
   expect(await getLines()).toEqual([WIDTH_LINE]);
 });
 
-test('ignores a slipped tap', async () => {
+test('ignores a drag below the minimum length', async () => {
   const {getLines} = await renderLines([]);
   await dragOnPhoto([0.5, 0.5], [0.52, 0.5]);
   expect(await getLines()).toEqual([]);
@@ -123,6 +124,18 @@ test('deletes the selected line after confirmation', async () => {
   await pressControl('Delete line');
   await pressControl('Delete');
   expect(await getLines()).toEqual([WIDTH_LINE]);
+});
+
+test('a deletion keeps a line that syncs in while its question is open', async () => {
+  const syncedLine = {...WIDTH_LINE, field: 'wMid'};
+  const {store, photoId, getLines} = await renderLines([WIDTH_LINE]);
+  await pressControl('Line 1: 1200 mm', 'radio');
+  await pressControl('Delete line');
+  await act(() =>
+    updatePhoto(store, photoId, {dimensionLines: [syncedLine, WIDTH_LINE]}),
+  );
+  await pressControl('Delete');
+  expect(await getLines()).toEqual([syncedLine]);
 });
 
 test('names the limit of 20 lines', async () => {
