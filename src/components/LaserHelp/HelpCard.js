@@ -22,7 +22,7 @@ export function HelpCard({stepNumber, icon, illustration, title, text}) {
             <Label color="accentText">{stepNumber}</Label>
           )}
         </View>
-        <BodyStrong role="heading" style={styles.flexible}>
+        <BodyStrong role="heading" style={styles.title}>
           {title}
         </BodyStrong>
       </View>

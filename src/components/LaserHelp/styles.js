@@ -4,7 +4,7 @@ export const useStyles = createThemedStyles(({colors, radii, spacing}) => ({
   section: {marginTop: spacing.sm},
   card: {gap: spacing.sm},
   titleRow: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
-  flexible: {flex: 1},
+  title: {flex: 1},
   marker: {
     minWidth: 28,
     minHeight: 28,

@@ -7,7 +7,7 @@ import {Touchable} from 'common/Touchable/Touchable';
 import {useTranslation} from 'hooks/useTranslation';
 import {useStyles} from './styles';
 
-/** Take and Pick, or in their space the progress of the photos being added. */
+/** Take and Pick, or a progress bar while photos are being added. */
 export function AddPhotoTiles({adding}) {
   const {t} = useTranslation();
   const styles = useStyles();

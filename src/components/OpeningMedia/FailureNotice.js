@@ -7,8 +7,7 @@ const PERMISSION_KEYS = {
   cameraDenied: 'photos.cameraDenied',
   permissionDenied: 'photos.libraryDenied',
 };
-// Trying again cannot change these refusals.
-const FINAL_CODES = [
+const NON_RETRYABLE_CODES = [
   'tooManyPhotos',
   'projectClosed',
   'cameraUnavailable',
@@ -36,7 +35,9 @@ export function FailureNotice({error, onRetry}) {
     <Notice
       tone="error"
       detail={describeError(t, error)}
-      actionLabel={FINAL_CODES.includes(error.code) ? null : t('common.retry')}
+      actionLabel={
+        NON_RETRYABLE_CODES.includes(error.code) ? null : t('common.retry')
+      }
       onAction={onRetry}
     />
   );

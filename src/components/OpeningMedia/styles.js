@@ -23,7 +23,7 @@ export const useStyles = createThemedStyles(({colors, radii}) => {
   };
   return {
     section: {gap: spacing.sm},
-    // Takes back the button's padding, so that all headings are spaced alike.
+    // Offsets the button's padding, so that all headings are spaced alike.
     headerWithButton: {marginTop: -spacing.md, marginBottom: -spacing.sm},
     strip: {flexDirection: 'row', height: TILE_SIZE},
     tileList: {flex: 1},

@@ -78,7 +78,7 @@ test('asks inside the viewer before it deletes', async () => {
   expect(await getCaptions()).toEqual(['Head']);
 });
 
-test('deletes the photo on show and moves to its neighbour', async () => {
+test('deletes the displayed photo and shows the previous one', async () => {
   await openViewer(['Head', 'Sill']);
   await pressControl('Swipe to next photo');
   await pressControl('Delete photo');
