@@ -66,10 +66,20 @@ const developmentPattern = {
   message: 'The app must not import development code.',
 };
 
+const translationHookPath = {
+  name: 'react-i18next',
+  importNames: ['useTranslation'],
+  message: 'Use hooks/useTranslation, which shares one subscription.',
+};
+
 // A leading slash anchors a pattern, so it matches the alias only.
 const toLayerPatterns = layer => [`/${layer}/*`, `../**/${layer}/*`];
 
-function restrictImports({layers = [], isReactForbidden = false} = {}) {
+function restrictImports({
+  layers = [],
+  isReactForbidden = false,
+  isTranslationHookAllowed = false,
+} = {}) {
   const patterns = [
     developmentPattern,
     {
@@ -95,8 +105,12 @@ function restrictImports({layers = [], isReactForbidden = false} = {}) {
       importNames: ['Alert', 'Vibration'],
       message: 'Use the dialog component or the haptics service.',
     },
+    !isTranslationHookAllowed && translationHookPath,
   ];
-  return ['error', {paths, patterns: patterns.filter(Boolean)}];
+  return [
+    'error',
+    {paths: paths.filter(Boolean), patterns: patterns.filter(Boolean)},
+  ];
 }
 
 module.exports = {
@@ -168,10 +182,21 @@ module.exports = {
       },
     })),
     {
+      files: ['src/components/Startup/TranslationProvider.js'],
+      rules: {
+        'no-restricted-imports': restrictImports({
+          isTranslationHookAllowed: true,
+        }),
+      },
+    },
+    {
       files: ['index.js', 'src/services/**'],
       excludedFiles: 'dev/**',
       rules: {
-        'no-restricted-imports': ['error', {patterns: [developmentPattern]}],
+        'no-restricted-imports': [
+          'error',
+          {paths: [translationHookPath], patterns: [developmentPattern]},
+        ],
       },
     },
   ],

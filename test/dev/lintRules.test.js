@@ -1,5 +1,7 @@
 import {ESLint} from 'eslint';
 
+const TRANSLATION_IMPORT = "import {useTranslation} from 'react-i18next';";
+
 const eslint = new ESLint();
 
 async function findRestrictions(filePath, source) {
@@ -19,6 +21,9 @@ test.each([
   ['src/components/A/A.js', "import 'react-native-share';"],
   ['src/components/A/A.js', "import 'services/createNativeServices';"],
   ['src/services/a.js', "import '../../dev/fakes/encoding';"],
+  ['src/components/A/A.js', TRANSLATION_IMPORT],
+  ['src/common/A/A.js', TRANSLATION_IMPORT],
+  ['src/services/a.js', TRANSLATION_IMPORT],
   ['src/services/a.js', "fetch('/');"],
   ['src/sync/a.js', 'new XMLHttpRequest().abort();'],
   ['src/sync/a.js', 'new global.WebSocket().close();'],
@@ -32,6 +37,7 @@ test.each([
   ['src/sync/a.js', "import 'store/sync/queries';"],
   ['src/store/records/a.js', "import 'store/sync/queries';"],
   ['src/services/a.js', "import 'react-native-share';"],
+  ['src/components/Startup/TranslationProvider.js', TRANSLATION_IMPORT],
 ])('%s may hold: %s', async (filePath, source) => {
   expect(await findRestrictions(filePath, source)).toEqual([]);
 });
