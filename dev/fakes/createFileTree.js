@@ -75,7 +75,6 @@ export function createFileTree() {
 
   return {
     findEntry,
-    getEntry,
     getFile,
     assertDirectory,
     assertCreatable,

@@ -34,10 +34,7 @@ export function PreviewPage() {
             <LaserControls controls={controls} />
             <DataControls controls={controls} />
             <DeviceControls options={options} onChange={changeOptions} />
-            <SyncControls
-              syncStore={controls.services.syncStore}
-              controls={controls}
-            />
+            <SyncControls controls={controls} />
           </>
         )}
       </aside>

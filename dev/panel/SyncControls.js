@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useState, useSyncExternalStore} from 'react';
 import {drawPhoto} from '../samples/drawPhoto';
 import {ActionButton} from './ActionButton';
 import {Section} from './Section';
@@ -12,16 +12,14 @@ const AVAILABILITY_OPTIONS = [
   {value: 'signedOut', label: 'Signed out'},
 ];
 
-export function SyncControls({syncStore, controls}) {
-  const [, setConditions] = useState(null);
+export function SyncControls({controls}) {
+  const {remoteDevice, services} = controls;
+  const {syncStore} = services;
+  const conditions = useSyncExternalStore(
+    syncStore.subscribe,
+    syncStore.getConditions,
+  );
   const [deliverFiles, setDeliverFiles] = useState(null);
-  const {remoteDevice} = controls;
-  const conditions = syncStore.getConditions();
-
-  function changeConditions(values) {
-    syncStore.setConditions(values);
-    setConditions(syncStore.getConditions());
-  }
 
   async function addLatePhoto() {
     const photo = await drawPhoto({width: 1024, height: 768, paletteIndex: 2});
@@ -41,19 +39,21 @@ export function SyncControls({syncStore, controls}) {
           label="iCloud availability"
           options={AVAILABILITY_OPTIONS}
           value={conditions.unavailableReason}
-          onChange={unavailableReason => changeConditions({unavailableReason})}
+          onChange={unavailableReason =>
+            syncStore.setConditions({unavailableReason})
+          }
         />
         <Toggle
           label="Slow iCloud"
           isChecked={conditions.delayMs > 0}
           onChange={isSlow =>
-            changeConditions({delayMs: isSlow ? SLOW_DELAY_MS : 0})
+            syncStore.setConditions({delayMs: isSlow ? SLOW_DELAY_MS : 0})
           }
         />
         <Toggle
           label="iCloud storage full"
           isChecked={conditions.isStorageFull}
-          onChange={isStorageFull => changeConditions({isStorageFull})}
+          onChange={isStorageFull => syncStore.setConditions({isStorageFull})}
         />
         <div className="button-row">
           <ActionButton

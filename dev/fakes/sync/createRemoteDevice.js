@@ -1,3 +1,4 @@
+import {createIdGenerator} from 'store/createIdGenerator';
 import {createPhotoPaths} from 'store/files/paths';
 import {createSave} from 'store/records/changes';
 import {getParent} from 'store/records/listAncestors';
@@ -10,7 +11,6 @@ import {
   versionTable,
 } from 'store/records/versions';
 import {RECORD_FORMAT} from 'sync/recordFormat';
-import {createIdGenerator} from 'store/createIdGenerator';
 import {encodeBase64} from '../encoding';
 
 const DEVICE_ID = 'remote-device';
