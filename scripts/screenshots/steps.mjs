@@ -122,11 +122,11 @@ export const runInApp =
   };
 
 /** `behavior` is 'stall' (never settles) or 'reject'. */
-export const breakService = (serviceName, methodName, behavior) =>
+export const injectFault = (serviceName, methodName, behavior) =>
   runInApp(
     ({services}, [service, method, mode]) => {
       const original = services[service][method];
-      window.restoreService = () => {
+      window.removeFault = () => {
         services[service][method] = original;
       };
       services[service][method] = () =>
@@ -137,7 +137,7 @@ export const breakService = (serviceName, methodName, behavior) =>
     [serviceName, methodName, behavior],
   );
 
-export const restoreService = () => runInApp(() => window.restoreService());
+export const removeFault = () => runInApp(() => window.removeFault());
 
 export async function runSteps(session, steps) {
   for (const step of steps) {

@@ -1,10 +1,10 @@
 import {
-  breakService,
   callDriver,
   fill,
   fireReadings,
   goBack,
-  restoreService,
+  injectFault,
+  removeFault,
   runInApp,
   scrollTo,
   tap,
@@ -29,7 +29,7 @@ const runOnRemoteDevice = (methodName, argument) =>
 // The photo's record arrives, and its file never does.
 const addLatePhoto = runOnRemoteDevice('addPhoto', {width: 1024, height: 768});
 
-const breakRendering = runInApp(({services}) => {
+const injectRenderError = runInApp(({services}) => {
   services.keepAwake.setKeepAwake = () => {
     throw new Error('Deliberate failure for the recovery screen');
   };
@@ -95,24 +95,24 @@ export const settings = {
 export const startup = {
   'Load failed': [
     callDriver('loadSampleProjects'),
-    breakService('database', 'query', 'reject'),
+    injectFault('database', 'query', 'reject'),
     tapRow('Flat 4B'),
   ],
   Loading: [
-    restoreService(),
+    removeFault(),
     goBack(),
-    breakService('database', 'query', 'stall'),
+    injectFault('database', 'query', 'stall'),
     tapRow('Orchard House'),
   ],
   Recovery: [
-    restoreService(),
+    removeFault(),
     callDriver('restartApp'),
-    breakRendering,
+    injectRenderError,
     tapRow('Flat 4B'),
     tapRow('W1'),
   ],
   'Start-up failed': [
-    breakService('database', 'open', 'reject'),
+    injectFault('database', 'open', 'reject'),
     callDriver('restartApp'),
   ],
 };

@@ -1,11 +1,11 @@
 import {
-  breakService,
   callDriver,
   chooseFile,
   finishShare,
   goBack,
   importSharedFile,
-  restoreService,
+  injectFault,
+  removeFault,
   tap,
   tapRow,
   tapText,
@@ -23,13 +23,13 @@ export const exportAndImport = {
     callDriver('loadSampleProjects'),
     tapRow('Flat 4B'),
     tap('projectDetail.export'),
-    breakService('pdfRenderer', 'renderPdf', 'reject'),
+    injectFault('pdfRenderer', 'renderPdf', 'reject'),
     tap('exportSheet.share', {format: 'PDF'}),
     waitForText('errors.exportFailed'),
   ],
   'Export in progress': [
-    restoreService(),
-    breakService('pdfRenderer', 'renderPdf', 'stall'),
+    removeFault(),
+    injectFault('pdfRenderer', 'renderPdf', 'stall'),
     tap('exportSheet.share', {format: 'PDF'}),
   ],
   'Was the file sent?': [
@@ -79,7 +79,7 @@ export const backup = {
   ],
   'Import in progress': [
     tap('importSheet.conflicts.importAll'),
-    breakService('fileSystem', 'readChunk', 'stall'),
+    injectFault('fileSystem', 'readChunk', 'stall'),
     tap('importSheet.conflicts.continue'),
   ],
 };
