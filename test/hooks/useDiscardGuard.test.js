@@ -1,18 +1,17 @@
-import {StackActions, useNavigation, useRoute} from '@react-navigation/native';
+import {StackActions, useRoute} from '@react-navigation/native';
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {Button} from 'common/Button/Button';
 import {Header} from 'common/Header/Header';
 import {useDiscardGuard} from 'hooks/useDiscardGuard';
 import {renderWithProviders} from '../support/renderApp';
 
-function GuardedForm() {
-  const navigation = useNavigation();
+function GuardedForm({write}) {
   const {params} = useRoute();
-  const allowLeave = useDiscardGuard(Boolean(params?.isDirty));
+  const leaveScreen = useDiscardGuard(Boolean(params?.isDirty));
 
-  function saveForm() {
-    allowLeave();
-    navigation.goBack();
+  async function saveForm() {
+    await write();
+    leaveScreen();
   }
 
   return (
@@ -22,11 +21,23 @@ function GuardedForm() {
   );
 }
 
-/** Pushes a second form, so that there is a screen to go back to. */
-async function openForm(isDirty) {
-  const {navigation} = await renderWithProviders(<GuardedForm />);
+/** Opens the form as the third screen, so that a second Back would show. */
+async function openForm({isDirty, write = () => {}}) {
+  const {navigation} = await renderWithProviders(<GuardedForm write={write} />);
+  act(() => navigation.dispatch(StackActions.push('Test')));
   act(() => navigation.dispatch(StackActions.push('Test', {isDirty})));
-  return navigation;
+  return {getScreenCount: () => navigation.getRootState().routes.length};
+}
+
+function createPendingWrite() {
+  let resolveWrite;
+  const promise = new Promise(resolve => {
+    resolveWrite = resolve;
+  });
+  return {
+    write: () => promise,
+    finishWrite: () => act(async () => resolveWrite()),
+  };
 }
 
 async function pressButton(name) {
@@ -34,29 +45,52 @@ async function pressButton(name) {
 }
 
 test('an unchanged form closes without a question', async () => {
-  const navigation = await openForm(false);
+  const {getScreenCount} = await openForm({isDirty: false});
 
   await pressButton('Back');
 
-  expect(navigation.canGoBack()).toBe(false);
+  expect(getScreenCount()).toBe(2);
 });
 
 test.each([
   ['Keep editing', true],
   ['Discard', false],
 ])('after "%s", the changed form is open: %s', async (name, isOpen) => {
-  const navigation = await openForm(true);
+  const {getScreenCount} = await openForm({isDirty: true});
 
   await pressButton('Back');
   await pressButton(name);
 
-  expect(navigation.canGoBack()).toBe(isOpen);
+  expect(getScreenCount() === 3).toBe(isOpen);
 });
 
 test('a saved form closes without a question', async () => {
-  const navigation = await openForm(true);
+  const {getScreenCount} = await openForm({isDirty: true});
 
   await pressButton('Save');
 
-  expect(navigation.canGoBack()).toBe(false);
+  expect(getScreenCount()).toBe(2);
+});
+
+test('a save that ends after Back closes no other screen', async () => {
+  const {write, finishWrite} = createPendingWrite();
+  const {getScreenCount} = await openForm({isDirty: false, write});
+  await pressButton('Save');
+  await pressButton('Back');
+
+  await finishWrite();
+
+  expect(getScreenCount()).toBe(2);
+});
+
+test('Discard after the save has closed the form closes no other screen', async () => {
+  const {write, finishWrite} = createPendingWrite();
+  const {getScreenCount} = await openForm({isDirty: true, write});
+  await pressButton('Save');
+  await pressButton('Back');
+  await finishWrite();
+
+  await pressButton('Discard');
+
+  expect(getScreenCount()).toBe(2);
 });

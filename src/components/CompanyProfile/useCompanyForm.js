@@ -1,11 +1,9 @@
 import {zodResolver} from '@hookform/resolvers/zod';
-import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {showToast} from 'common/Toast/showToast';
 import {companyProfileSchema} from 'domain/schemas';
 import {useDiscardGuard} from 'hooks/useDiscardGuard';
-import {useIsMountedRef} from 'hooks/useIsMountedRef';
 import {useSettings} from 'hooks/useSettings';
 import {useStore} from 'hooks/useStore';
 import {useTranslation} from 'hooks/useTranslation';
@@ -17,8 +15,6 @@ const resolver = zodResolver(companyProfileSchema);
 export function useCompanyForm() {
   const {t} = useTranslation();
   const store = useStore();
-  const navigation = useNavigation();
-  const isMountedRef = useIsMountedRef();
   const settings = useSettings();
   const logo = useLogoDraft(settings.logoPath);
   const [saveError, setSaveError] = useState(null);
@@ -31,7 +27,7 @@ export function useCompanyForm() {
       contactDetails: settings.contactDetails ?? '',
     },
   });
-  const allowLeave = useDiscardGuard(formState.isDirty || logo.isDirty);
+  const leaveScreen = useDiscardGuard(formState.isDirty || logo.isDirty);
 
   async function saveProfile(values) {
     setSaveError(null);
@@ -42,11 +38,7 @@ export function useCompanyForm() {
       return;
     }
     showToast(t('companyProfile.saved'));
-    // After Back during the write, goBack would close the screen below.
-    if (isMountedRef.current) {
-      allowLeave();
-      navigation.goBack();
-    }
+    leaveScreen();
   }
 
   return {

@@ -2,6 +2,7 @@ import {dequal} from 'dequal';
 import {useEffect, useMemo, useRef, useState} from 'react';
 import {showErrorToast} from 'common/Toast/showToast';
 import {openingSchema} from 'domain/schemas';
+import {useIsMountedRef} from 'hooks/useIsMountedRef';
 import {useStore} from 'hooks/useStore';
 import {createOpeningWriter} from './createOpeningWriter';
 
@@ -17,7 +18,7 @@ export function useOpeningActions(form, draft) {
   const [saveError, setSaveError] = useState(null);
   const [isDeleted, setIsDeleted] = useState(false);
   const focusedTextFieldRef = useRef(null);
-  const isMountedRef = useRef(false);
+  const isMountedRef = useIsMountedRef();
   const {getValues, setValue} = form;
 
   const actions = useMemo(() => {
@@ -60,7 +61,7 @@ export function useOpeningActions(form, draft) {
         focusedTextFieldRef.current = name;
       },
     };
-  }, [writer, getValues, setValue]);
+  }, [writer, getValues, setValue, isMountedRef]);
 
   useEffect(() => {
     function applyStoredValues(opening) {
@@ -73,8 +74,7 @@ export function useOpeningActions(form, draft) {
       }
     }
 
-    isMountedRef.current = true;
-    const unsubscribe = store.subscribe(changes => {
+    return store.subscribe(changes => {
       const change = changes.findLast(
         ({type, id}) => type === 'opening' && id === draft.opening.id,
       );
@@ -85,10 +85,6 @@ export function useOpeningActions(form, draft) {
         setIsDeleted(!change.data);
       }
     });
-    return () => {
-      isMountedRef.current = false;
-      unsubscribe();
-    };
   }, [store, writer, draft.opening.id, getValues, setValue]);
 
   return {actions, saveError, isDeleted};

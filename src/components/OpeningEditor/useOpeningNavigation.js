@@ -23,7 +23,7 @@ export function useOpeningNavigation({
   const navigation = useNavigation();
   const confirm = useConfirm();
   const {errors} = useFormState({control: form.control});
-  const allowLeave = useDiscardGuard(
+  const leaveScreen = useDiscardGuard(
     hasSaveError || Object.keys(errors).length > 0,
   );
 
@@ -54,11 +54,6 @@ export function useOpeningNavigation({
     }
   };
 
-  function leave() {
-    allowLeave();
-    navigation.goBack();
-  }
-
   async function editSet() {
     await actions.ensureStored();
     navigation.navigate(ROUTES.SetEditor, {
@@ -85,13 +80,13 @@ export function useOpeningNavigation({
       if (actions.isStored()) {
         await deleteOpening(store, opening.id);
       }
-      leave();
+      leaveScreen();
     }
   }
 
   return {
     goBack: () => controller.commitPending() && navigation.goBack(),
-    finish: afterSave(leave),
+    finish: afterSave(leaveScreen),
     startNextOpening: afterSave(() => loadOpening(null)),
     editSet: afterSave(editSet),
     duplicate: afterSave(duplicate),

@@ -1,4 +1,4 @@
-import {useNavigation} from '@react-navigation/native';
+import {StackActions} from '@react-navigation/native';
 import {useState} from 'react';
 import {useFormState} from 'react-hook-form';
 import {useHasPendingText} from 'common/ReadingInput/useReadingController';
@@ -14,12 +14,11 @@ import {createProject, updateProject} from 'store/projects/commands';
 /** `project` is null for a new one. `saveError` is the last failed write, or null. */
 export function useProjectSave({form, project, controller}) {
   const store = useStore();
-  const navigation = useNavigation();
   const [statusFilter, setStatusFilter] = useStatusFilter();
   const [saveError, setSaveError] = useState(null);
   const hasPendingText = useHasPendingText(controller);
   const {isDirty, defaultValues} = useFormState({control: form.control});
-  const allowLeave = useDiscardGuard(isDirty || hasPendingText);
+  const leaveScreen = useDiscardGuard(isDirty || hasPendingText);
 
   async function saveNewProject(values) {
     const projectId = await createProject(store, values);
@@ -27,8 +26,7 @@ export function useProjectSave({form, project, controller}) {
     if (statusFilter !== 'draft') {
       setStatusFilter(ALL_STATUSES);
     }
-    allowLeave();
-    navigation.replace(ROUTES.ProjectDetail, {projectId});
+    leaveScreen(StackActions.replace(ROUTES.ProjectDetail, {projectId}));
   }
 
   async function saveChanges(values) {
@@ -37,8 +35,7 @@ export function useProjectSave({form, project, controller}) {
       ([field, value]) => (value ?? '') !== defaultValues[field],
     );
     await updateProject(store, project.id, Object.fromEntries(changes));
-    allowLeave();
-    navigation.goBack();
+    leaveScreen();
   }
 
   async function saveValues(values) {

@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useFormState} from 'react-hook-form';
 import {useConfirm} from 'common/Confirm/useConfirm';
@@ -14,21 +13,19 @@ import {createNewOpening} from './setDraft';
 export function useSetCommands({form, editor, projectId, openings, storedSet}) {
   const {t} = useTranslation();
   const store = useStore();
-  const navigation = useNavigation();
   const confirm = useConfirm();
   const [saveError, setSaveError] = useState(null);
   const {controller} = editor;
   const hasPendingText = useHasPendingText(controller);
   const {isDirty} = useFormState({control: form.control});
-  const allowLeave = useDiscardGuard(isDirty || hasPendingText);
+  const leaveScreen = useDiscardGuard(isDirty || hasPendingText);
 
   // Sync may have deleted an opening since the form was filled.
   const findOpeningId = id =>
     openings.find(opening => opening.id === id)?.id ?? null;
 
-  function leaveScreen(message) {
-    allowLeave();
-    navigation.goBack();
+  function leaveWithToast(message) {
+    leaveScreen();
     showToast(message);
   }
 
@@ -44,7 +41,7 @@ export function useSetCommands({form, editor, projectId, openings, storedSet}) {
         loadedSet: storedSet,
         values,
       });
-      leaveScreen(t('setEditor.saved'));
+      leaveWithToast(t('setEditor.saved'));
     } catch (error) {
       setSaveError(error);
     }
@@ -66,7 +63,7 @@ export function useSetCommands({form, editor, projectId, openings, storedSet}) {
     });
     if (isConfirmed) {
       await deleteWindowSet(store, storedSet.openingId);
-      leaveScreen(t('setEditor.deleted'));
+      leaveWithToast(t('setEditor.deleted'));
     }
   }
 
