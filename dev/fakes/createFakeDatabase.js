@@ -1,5 +1,8 @@
 const BINDABLE_TYPES = ['string', 'number', 'boolean'];
 const READ_STATEMENT = /^\s*(SELECT\b|WITH\b|PRAGMA \w+$)/i;
+// Without the exclusive lock, each statement probes sql.js's emulated file system.
+const CONNECTION_PRAGMAS =
+  'PRAGMA foreign_keys = ON; PRAGMA locking_mode = EXCLUSIVE';
 
 function assertBindable(params, sql) {
   params.forEach((value, index) => {
@@ -66,7 +69,7 @@ export function createFakeDatabase({loadSqlJs, disk, initialBytes, onWrite}) {
     const {Database} = await loadSqlJs();
     // sql.js takes ownership of the array that it is given.
     connection = new Database(initialBytes && new Uint8Array(initialBytes));
-    connection.run('PRAGMA foreign_keys = ON');
+    connection.run(CONNECTION_PRAGMAS);
   }
 
   // On a full disk SQLite itself decides which statements are writes.
@@ -114,7 +117,7 @@ export function createFakeDatabase({loadSqlJs, disk, initialBytes, onWrite}) {
       }
       const bytes = connection.export();
       // export() reopens the connection, which resets its pragmas.
-      connection.run('PRAGMA foreign_keys = ON');
+      connection.run(CONNECTION_PRAGMAS);
       return bytes;
     },
   };

@@ -1,4 +1,5 @@
 import {AppError} from 'domain/AppError';
+import {COVERING_VERSION_INDEX} from './coveringVersionIndex';
 import {SURVEY_SCHEMA} from './surveySchema';
 import {SYNC_SCHEMA} from './syncSchema';
 
@@ -6,6 +7,7 @@ import {SYNC_SCHEMA} from './syncSchema';
 const MIGRATIONS = [
   {version: 1, statements: SURVEY_SCHEMA},
   {version: 2, statements: SYNC_SCHEMA},
+  {version: 3, statements: COVERING_VERSION_INDEX},
 ];
 
 /** Applies each missing migration in a transaction of its own. */
