@@ -1,45 +1,41 @@
-import {
-  DIAGONAL_FIELDS,
-  HEIGHT_FIELDS,
-  WIDTH_FIELDS,
-  getEnteredFields,
-} from './readingFields';
+import {DIAGONAL_FIELDS, HEIGHT_FIELDS, WIDTH_FIELDS} from './readingFields';
 
 const MIN_READINGS_PER_AXIS = 2;
 
 function summarizeReadings(opening, fields) {
-  const enteredFields = getEnteredFields(opening, fields);
-  const values = enteredFields.map(field => opening[field]);
+  const values = fields
+    .map(field => opening[field])
+    .filter(valueMm => valueMm !== null);
   const smallest = values.length > 0 ? Math.min(...values) : null;
-  const largest = Math.max(...values);
-  return {
-    count: values.length,
-    smallest,
-    spread: values.length > 1 ? largest - smallest : null,
-    extremeFields: enteredFields.filter(
-      field => opening[field] === smallest || opening[field] === largest,
-    ),
-    emptyFields: fields.filter(field => opening[field] === null),
-  };
+  const spread = values.length > 1 ? Math.max(...values) - smallest : null;
+  return {fields, count: values.length, smallest, spread};
 }
 
-function checkSpread(code, {spread, extremeFields}, limitMm) {
-  return spread !== null && spread > limitMm
-    ? [{code, fields: extremeFields, differenceMm: spread, limitMm}]
-    : [];
+function checkSpread(code, opening, {fields, smallest, spread}, limitMm) {
+  const isExceeded = spread !== null && spread > limitMm;
+  if (!isExceeded) {
+    return [];
+  }
+  const extremeFields = fields.filter(
+    field =>
+      opening[field] === smallest || opening[field] === smallest + spread,
+  );
+  return [{code, fields: extremeFields, differenceMm: spread, limitMm}];
 }
 
-function checkCompleteness(widths, heights) {
-  const fields = [widths, heights]
-    .filter(axis => axis.count < MIN_READINGS_PER_AXIS)
-    .flatMap(axis => axis.emptyFields);
-  if (fields.length === 0) {
+function checkCompleteness(opening, widths, heights) {
+  const incompleteAxes = [widths, heights].filter(
+    axis => axis.count < MIN_READINGS_PER_AXIS,
+  );
+  if (incompleteAxes.length === 0) {
     return [];
   }
   return [
     {
       code: 'incomplete',
-      fields,
+      fields: incompleteAxes
+        .flatMap(axis => axis.fields)
+        .filter(field => opening[field] === null),
       widthCount: widths.count,
       heightCount: heights.count,
     },
@@ -61,10 +57,10 @@ export function checkOpening(opening, {tolDiff, tolDiag}) {
     heightSpread: heights.spread,
     diagonalDifference: diagonals.spread,
     warnings: [
-      ...checkSpread('widthSpread', widths, tolDiff),
-      ...checkSpread('heightSpread', heights, tolDiff),
-      ...checkSpread('outOfSquare', diagonals, tolDiag),
-      ...checkCompleteness(widths, heights),
+      ...checkSpread('widthSpread', opening, widths, tolDiff),
+      ...checkSpread('heightSpread', opening, heights, tolDiff),
+      ...checkSpread('outOfSquare', opening, diagonals, tolDiag),
+      ...checkCompleteness(opening, widths, heights),
     ],
   };
 }

@@ -8,11 +8,17 @@ import {ListGroup} from 'common/List/ListGroup';
 import {ListRow} from 'common/List/ListRow';
 import {Screen} from 'common/Screen/Screen';
 import {Body, Caption} from 'common/Text/Text';
+import {useIsFirstFrameDone} from 'hooks/useIsFirstFrameDone';
 import {useTranslation} from 'hooks/useTranslation';
+
+const INITIAL_ROW_COUNT = 11;
 
 export function Licences() {
   const {t} = useTranslation();
   const [openEntry, setOpenEntry] = useState(null);
+  const entries = useIsFirstFrameDone()
+    ? licences
+    : licences.slice(0, INITIAL_ROW_COUNT);
 
   return (
     <Screen>
@@ -20,7 +26,7 @@ export function Licences() {
       <FormScrollView hasBottomInset>
         <Body color="textMuted">{t('licences.introduction')}</Body>
         <ListGroup>
-          {licences.map(entry => (
+          {entries.map(entry => (
             <ListRow
               key={entry.name}
               title={entry.name}

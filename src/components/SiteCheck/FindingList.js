@@ -1,5 +1,5 @@
 import {useMemo} from 'react';
-import {SectionList} from 'react-native';
+import {SectionList, useWindowDimensions} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Notice} from 'common/Notice/Notice';
 import {useTranslation} from 'hooks/useTranslation';
@@ -10,12 +10,14 @@ import {NoFindings} from './NoFindings';
 import {SectionTitle} from './SectionTitle';
 import {useStyles} from './styles';
 
-const INITIAL_CARD_COUNT = 6;
+// A card with two findings.
+const TYPICAL_CARD_HEIGHT = 210;
 
 export function FindingList({project, openings}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const {bottom} = useSafeAreaInsets();
+  const {height} = useWindowDimensions();
   const sections = useMemo(
     () => buildSections(project, openings),
     [project, openings],
@@ -45,7 +47,7 @@ export function FindingList({project, openings}) {
       }
       ListEmptyComponent={<NoFindings openingCount={openings.length} />}
       stickySectionHeadersEnabled={false}
-      initialNumToRender={INITIAL_CARD_COUNT}
+      initialNumToRender={Math.ceil(height / TYPICAL_CARD_HEIGHT)}
       windowSize={5}
       contentContainerStyle={[
         styles.column,
