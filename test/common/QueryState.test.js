@@ -1,11 +1,23 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
+import {ActivityIndicator} from 'react-native';
 import {QueryState} from 'common/QueryState/QueryState';
 import {renderWithProviders} from '../support/renderApp';
 
-test('a pending query shows the loading indicator', async () => {
+jest.useFakeTimers();
+
+test('a pending query tells screen readers that it is loading', async () => {
   await renderWithProviders(<QueryState query={{isLoading: true}} />);
 
   expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
+});
+
+test('the spinner appears only once a query is slow', async () => {
+  await renderWithProviders(<QueryState query={{isLoading: true}} />);
+  expect(screen.UNSAFE_queryByType(ActivityIndicator)).toBeNull();
+
+  await act(() => jest.advanceTimersByTimeAsync(200));
+
+  expect(screen.UNSAFE_queryByType(ActivityIndicator)).not.toBeNull();
 });
 
 test('a failed query reloads on Retry', async () => {
