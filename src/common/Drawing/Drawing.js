@@ -1,6 +1,7 @@
 import {memo, useMemo} from 'react';
 import {View} from 'react-native';
 import Svg from 'react-native-svg';
+import {AfterFirstFrame} from 'common/FirstFrame/FirstFrame';
 import {createRoleStyles} from 'domain/drawing/roleStyles';
 import {useTheme} from 'theme/useTheme';
 import {DrawingShape} from './DrawingShape';
@@ -22,17 +23,21 @@ export const Drawing = memo(function DrawingView({
     ? {accessible: true, role: 'img', 'aria-label': accessibleName}
     : {'aria-hidden': true};
   return (
-    <View {...accessibilityProps} style={[styles.drawing, style]}>
-      <Svg width={width} height={height}>
-        {shapes.map((shape, index) => (
-          // With the role in the key, a native node never keeps another role's dashes.
-          <DrawingShape
-            key={`${index}-${shape.role}`}
-            shape={shape}
-            roleStyles={roleStyles}
-          />
-        ))}
-      </Svg>
+    <View
+      {...accessibilityProps}
+      style={[styles.drawing, {width, height}, style]}>
+      <AfterFirstFrame>
+        <Svg width={width} height={height}>
+          {shapes.map((shape, index) => (
+            // With the role in the key, a native node never keeps another role's dashes.
+            <DrawingShape
+              key={`${index}-${shape.role}`}
+              shape={shape}
+              roleStyles={roleStyles}
+            />
+          ))}
+        </Svg>
+      </AfterFirstFrame>
     </View>
   );
 });

@@ -1,3 +1,4 @@
+import {FirstFrame} from 'common/FirstFrame/FirstFrame';
 import {QueryScreen} from 'common/QueryState/QueryScreen';
 import {useStoreQuery} from 'hooks/useStoreQuery';
 import {useTranslation} from 'hooks/useTranslation';
@@ -19,11 +20,13 @@ export function OpeningEditor({route}) {
     );
   }
   return (
-    <OpeningForm
-      key={draftQuery.data.opening.id}
-      project={projectQuery.data}
-      draft={draftQuery.data}
-      onLoadOpening={draftQuery.loadOpening}
-    />
+    <FirstFrame>
+      <OpeningForm
+        key={draftQuery.data.opening.id}
+        project={projectQuery.data}
+        draft={draftQuery.data}
+        onLoadOpening={draftQuery.loadOpening}
+      />
+    </FirstFrame>
   );
 }

@@ -1,5 +1,4 @@
-import {useEffect, useRef, useState} from 'react';
-import {useIsFirstFrameDone} from 'hooks/useIsFirstFrameDone';
+import {useDeferredValue, useEffect, useRef, useState} from 'react';
 
 /**
  * Scrolls to a section under the grid: 'details' or 'media'. Those sections
@@ -10,7 +9,7 @@ export function useSectionScroll(initialSection) {
   const [request, setRequest] = useState(
     initialSection && {section: initialSection},
   );
-  const isFirstFrameDone = useIsFirstFrameDone();
+  const isFirstFrameDone = useDeferredValue(true, false);
   const scrollViewRef = useRef(null);
   const detailsRef = useRef(null);
   const mediaRef = useRef(null);

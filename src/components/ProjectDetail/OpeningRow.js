@@ -1,13 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
 import {dequal} from 'dequal';
 import {memo} from 'react';
-import {Pressable, View} from 'react-native';
-import {Icon} from 'common/Icon/Icon';
-import {IconButton} from 'common/IconButton/IconButton';
+import {View} from 'react-native';
+import {AfterFirstFrame} from 'common/FirstFrame/FirstFrame';
 import {Touchable} from 'common/Touchable/Touchable';
 import {useTranslation} from 'hooks/useTranslation';
 import {ROUTES} from 'navigation/routes';
 import {OpeningSummary} from './OpeningSummary';
+import {RowControls} from './RowControls';
 import {useStyles} from './styles';
 
 const MOVE_OFFSETS = {moveUp: -1, moveDown: 1};
@@ -62,22 +62,13 @@ export const OpeningRow = memo(function OpeningRow({
       </Touchable>
       {isEditable && (
         <View style={styles.rowControls}>
-          <IconButton
-            icon="ellipsis"
-            size={20}
-            color="textMuted"
-            label={t('openingRow.actions')}
-            accessibilityHint={opening.label}
-            onPress={() => onOpenMenu(opening.id)}
-          />
-          <Pressable
-            aria-hidden
-            tabIndex={-1}
-            testID="drag-handle"
-            onPressIn={onDragStart}
-            style={styles.dragHandle}>
-            <Icon name="grip-vertical" color="textMuted" />
-          </Pressable>
+          <AfterFirstFrame>
+            <RowControls
+              label={opening.label}
+              onOpenMenu={() => onOpenMenu(opening.id)}
+              onDragStart={onDragStart}
+            />
+          </AfterFirstFrame>{' '}
         </View>
       )}
     </View>

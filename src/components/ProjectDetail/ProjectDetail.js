@@ -1,3 +1,4 @@
+import {FirstFrame} from 'common/FirstFrame/FirstFrame';
 import {QueryScreen} from 'common/QueryState/QueryScreen';
 import {useStoreQuery} from 'hooks/useStoreQuery';
 import {getProjectOverview} from 'store/projects/contents';
@@ -8,5 +9,9 @@ export function ProjectDetail({route}) {
   if (!query.data) {
     return <QueryScreen query={query} />;
   }
-  return <ProjectOverview {...query.data} />;
+  return (
+    <FirstFrame>
+      <ProjectOverview {...query.data} />
+    </FirstFrame>
+  );
 }

@@ -47,7 +47,11 @@ export const useStyles = createThemedStyles(
       paddingVertical: 10,
     },
     readOnlyRowButton: {paddingRight: spacing.md},
-    rowControls: {justifyContent: 'space-between'},
+    rowControls: {
+      width: sizes.touchTarget,
+      minHeight: 2 * sizes.touchTarget,
+      justifyContent: 'space-between',
+    },
     dragHandle: {
       width: sizes.touchTarget,
       height: sizes.touchTarget,

@@ -1,3 +1,4 @@
+import {FirstFrame} from 'common/FirstFrame/FirstFrame';
 import {QueryScreen} from 'common/QueryState/QueryScreen';
 import {isReadOnly} from 'domain/statusTransitions';
 import {useStoreQuery} from 'hooks/useStoreQuery';
@@ -24,10 +25,12 @@ export function SetEditor({route}) {
     );
   }
   return (
-    <SetForm
-      project={overview.project}
-      openings={overview.openings}
-      initialOpeningId={openingId}
-    />
+    <FirstFrame>
+      <SetForm
+        project={overview.project}
+        openings={overview.openings}
+        initialOpeningId={openingId}
+      />
+    </FirstFrame>
   );
 }

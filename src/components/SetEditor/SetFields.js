@@ -2,6 +2,7 @@ import {memo, useRef} from 'react';
 import {useFormState, useWatch} from 'react-hook-form';
 import {View} from 'react-native';
 import {Button} from 'common/Button/Button';
+import {AfterFirstFrame} from 'common/FirstFrame/FirstFrame';
 import {Header} from 'common/Header/Header';
 import {ReadingDock} from 'common/ReadingInput/ReadingDock';
 import {ReadingScrollView} from 'common/ReadingInput/ReadingScrollView';
@@ -133,15 +134,17 @@ export const SetFields = memo(function SetFields({
             isReadOnly={isReadOnly}
           />
           {!isTablet && <FitNotices check={check} />}
-          <SetDetails
-            ref={detailsRef}
-            control={control}
-            isReadOnly={isReadOnly}
-            isLaserMode={isLaserMode}
-            onLaserModeChange={setIsLaserMode}
-            onDelete={storedSet && deleteSet}>
-            {Boolean(initialOpeningId) && openingChoice}
-          </SetDetails>
+          <AfterFirstFrame>
+            <SetDetails
+              ref={detailsRef}
+              control={control}
+              isReadOnly={isReadOnly}
+              isLaserMode={isLaserMode}
+              onLaserModeChange={setIsLaserMode}
+              onDelete={storedSet && deleteSet}>
+              {Boolean(initialOpeningId) && openingChoice}
+            </SetDetails>
+          </AfterFirstFrame>
         </ReadingScrollView>
         <ReadingDock controller={controller}>
           {!isTablet && (

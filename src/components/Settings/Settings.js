@@ -1,11 +1,14 @@
 import {useEffect} from 'react';
+import {AfterFirstFrame, FirstFrame} from 'common/FirstFrame/FirstFrame';
 import {Header} from 'common/Header/Header';
 import {ReadingDock} from 'common/ReadingInput/ReadingDock';
 import {ReadingScrollView} from 'common/ReadingInput/ReadingScrollView';
 import {Screen} from 'common/Screen/Screen';
 import {useTranslation} from 'hooks/useTranslation';
+import {AboutSection} from './AboutSection';
+import {DataSection} from './DataSection';
 import {GeneralSection} from './GeneralSection';
-import {LowerSections} from './LowerSections';
+import {SharingSection} from './SharingSection';
 import {SizeSettingsSection} from './SizeSettingsSection';
 import {useApplyOnLeave} from './useApplyOnLeave';
 import {useSizeSettings} from './useSizeSettings';
@@ -33,7 +36,13 @@ export function Settings({navigation}) {
           getLabel={getLabel}
           onChange={changeValues}
         />
-        <LowerSections />
+        <FirstFrame>
+          <AfterFirstFrame>
+            <SharingSection />
+            <DataSection />
+            <AboutSection />
+          </AfterFirstFrame>
+        </FirstFrame>
       </ReadingScrollView>
       <ReadingDock controller={controller} />
     </Screen>

@@ -1,4 +1,5 @@
 import {View} from 'react-native';
+import {FirstFrame} from 'common/FirstFrame/FirstFrame';
 import {Header} from 'common/Header/Header';
 import {QueryState} from 'common/QueryState/QueryState';
 import {Screen} from 'common/Screen/Screen';
@@ -22,7 +23,12 @@ export function SiteCheck({route}) {
         <ProjectConflictNotice projectId={projectId} />
       </View>
       {overview ? (
-        <FindingList project={overview.project} openings={overview.openings} />
+        <FirstFrame>
+          <FindingList
+            project={overview.project}
+            openings={overview.openings}
+          />
+        </FirstFrame>
       ) : (
         <QueryState query={query} />
       )}
