@@ -15,6 +15,7 @@ export function useRenderWindow(rowCount, isScrolled) {
   const navigation = useNavigation();
   const {height} = useWindowDimensions();
   const [hasTransitionEnded, setHasTransitionEnded] = useState(false);
+  const [hasReachedEnd, setHasReachedEnd] = useState(false);
   useEffect(
     () =>
       navigation.addListener('transitionEnd', () =>
@@ -30,9 +31,12 @@ export function useRenderWindow(rowCount, isScrolled) {
   const isShortList = rowCount <= 2 * visibleRowCount;
   const isFullWindow = isShortList || isScrolled || hasTransitionEnded;
   return {
-    isFooterNeeded: isShortList || isScrolled,
+    // Any earlier, the footer would show under the last row rendered so far.
+    isFooterNeeded: isShortList || hasReachedEnd,
     renderWindowProps: {
       initialNumToRender: visibleRowCount,
+      onEndReached: () => setHasReachedEnd(true),
+      onEndReachedThreshold: 1,
       ...(isFullWindow ? FULL_WINDOW : INITIAL_WINDOW),
     },
   };
