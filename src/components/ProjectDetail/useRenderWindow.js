@@ -3,7 +3,7 @@ import {useEffect, useState} from 'react';
 import {useWindowDimensions} from 'react-native';
 
 const TYPICAL_ROW_HEIGHT = 98;
-const TYPICAL_HEIGHT_WITHOUT_ROWS = 400;
+const TYPICAL_HEIGHT_WITHOUT_ROWS = 455;
 const INITIAL_WINDOW = {windowSize: 1, maxToRenderPerBatch: 1};
 const FULL_WINDOW = {windowSize: 5, maxToRenderPerBatch: 8};
 
