@@ -27,7 +27,7 @@ function applyFormat(formatName, timestamp, language) {
 }
 
 /** "09:12" */
-export function formatTime(timestamp, language) {
+function formatTime(timestamp, language) {
   return applyFormat('time', timestamp, language);
 }
 

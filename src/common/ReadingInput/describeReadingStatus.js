@@ -2,7 +2,7 @@ import {parsePendingText} from './parsePendingText';
 import {selectActiveField, selectPending} from './readingState';
 
 /** Returns the text for a parser error: the spec's message, or the valid range. */
-export function describeRefusal(t, {error, minMm, maxMm}, lengthFormat) {
+function describeRefusal(t, {error, minMm, maxMm}, lengthFormat) {
   return error === 'unparseable'
     ? t('readingInput.unparseable')
     : t('readingInput.outOfRange', {
