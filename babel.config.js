@@ -27,6 +27,7 @@ module.exports = {
       exclude: /react-native-gesture-handler/,
       env: {
         test: {
+          inputSourceMap: false,
           presets: [
             [
               PRESET,

@@ -22,16 +22,11 @@ const UNTRANSPILED_PACKAGES = [
   'uuid',
 ];
 
-const scriptTransform = {
-  '\\.(js|jsx|ts|tsx)$': [
-    'babel-jest',
-    {plugins: [require.resolve('./test/support/jest/transformDynamicImport')]},
-  ],
-};
-
 const sharedConfig = {
   roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'],
-  transform: scriptTransform,
+  transform: {
+    '\\.(js|jsx|ts|tsx)$': '<rootDir>/test/support/jest/transformer.js',
+  },
   transformIgnorePatterns: [
     `node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`,
   ],
@@ -66,6 +61,7 @@ module.exports = {
     createScreenProject('ios'),
     createScreenProject('android'),
   ],
+  testSequencer: '<rootDir>/test/support/jest/Sequencer.js',
   // The default leaves one core idle, which is half of a 2-core machine.
   maxWorkers: '100%',
   // With a cold cache, a file's first test also compiles the libraries it uses.
