@@ -1,6 +1,16 @@
 import {ESLint} from 'eslint';
+import projectConfig from '../../.eslintrc';
 
-const eslint = new ESLint();
+// The restrictions are the project's own. The shared configuration that it
+// extends would load Babel, TypeScript and every plugin.
+const eslint = new ESLint({
+  useEslintrc: false,
+  baseConfig: {
+    ...projectConfig,
+    extends: [],
+    parserOptions: {sourceType: 'module'},
+  },
+});
 
 async function findRestrictions(filePath, source) {
   const [{messages}] = await eslint.lintText(source, {filePath});

@@ -3,7 +3,6 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {act, render, screen, waitFor} from '@testing-library/react-native';
 import {AppProviders} from 'components/Startup/AppProviders';
 import {useStore} from 'hooks/useStore';
-import {AppNavigator} from 'navigation/AppNavigator';
 import {NavigationProvider} from 'navigation/NavigationProvider';
 import {ROUTES} from 'navigation/routes';
 import {FakePhotoViewer} from '../../dev/fakes/FakePhotoViewer';
@@ -41,7 +40,9 @@ async function renderInProviders(children, options) {
 }
 
 /** Renders the whole app on its start screen. */
-export function renderApp(options = {}) {
+export async function renderApp(options = {}) {
+  // A test of one widget need not evaluate every screen.
+  const {AppNavigator} = await import('navigation/AppNavigator');
   return renderInProviders(<AppNavigator />, options);
 }
 
