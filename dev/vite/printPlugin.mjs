@@ -1,22 +1,16 @@
 import {createRequire} from 'node:module';
 import {json} from 'node:stream/consumers';
+import pLimit from 'p-limit';
 
 // Vite bundles its configuration, which breaks an import of CommonJS.
 const {findChromium} = createRequire(import.meta.url)('../findChromium.js');
 
 async function launchBrowser() {
   const {chromium} = await import('@playwright/test');
-  return chromium.launch({executablePath: findChromium()});
-}
-
-async function printHtml(browser, html) {
-  const page = await browser.newPage({javaScriptEnabled: false, offline: true});
-  try {
-    await page.setContent(html);
-    return await page.pdf({format: 'A4', printBackground: true});
-  } finally {
-    await page.close();
-  }
+  return chromium.launch({
+    executablePath: findChromium(),
+    args: ['--disable-gpu'],
+  });
 }
 
 // Another site cannot send this content type without passing a CORS preflight.
@@ -25,7 +19,29 @@ const isJsonPost = ({method, headers}) =>
 
 /** Serves `POST /print`, which answers `{html}` with an A4 PDF. */
 export function createPrintPlugin() {
-  let browserPromise = null;
+  // Opening a page takes longer than printing, so requests queue for one page.
+  const enqueue = pLimit(1);
+  let browser = null;
+  let page = null;
+
+  async function closeBrowser() {
+    const closingBrowser = browser;
+    browser = null;
+    page = null;
+    await closingBrowser?.close();
+  }
+
+  async function printHtml(html) {
+    try {
+      browser ??= await launchBrowser();
+      page ??= await browser.newPage({javaScriptEnabled: false, offline: true});
+      await page.setContent(html);
+      return await page.pdf({format: 'A4', printBackground: true});
+    } catch (error) {
+      await closeBrowser();
+      throw error;
+    }
+  }
 
   async function handleRequest(request, response) {
     if (!isJsonPost(request)) {
@@ -34,26 +50,16 @@ export function createPrintPlugin() {
     }
     try {
       const {html} = await json(request);
-      browserPromise ??= launchBrowser();
-      const pdf = await printHtml(await browserPromise, html);
+      const pdf = await enqueue(printHtml, html);
       response.writeHead(200, {'Content-Type': 'application/pdf'}).end(pdf);
     } catch (error) {
       response.writeHead(500).end(error.message);
-      await closeBrowser();
     }
-  }
-
-  async function closeBrowser() {
-    const closingPromise = browserPromise;
-    browserPromise = null;
-    // A failed launch has already been reported to its request.
-    const browser = await closingPromise?.catch(() => null);
-    await browser?.close();
   }
 
   function configureServer(server) {
     server.middlewares.use('/print', handleRequest);
-    server.httpServer.once('close', closeBrowser);
+    server.httpServer.once('close', () => enqueue(closeBrowser));
   }
 
   return {
