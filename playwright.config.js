@@ -21,7 +21,11 @@ module.exports = defineConfig({
     timezoneId: 'Europe/London',
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
-    launchOptions: {executablePath: findChromium()},
+    launchOptions: {
+      executablePath: findChromium(),
+      // Without a graphics card, Chromium would emulate one on the CPU.
+      args: ['--disable-gpu'],
+    },
   },
   // A production build loads in a fraction of the development server's time.
   webServer: {

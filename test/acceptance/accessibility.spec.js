@@ -30,7 +30,7 @@ async function listTabStops(page, count) {
   return names;
 }
 
-test.use({contextOptions: {reducedMotion: 'reduce'}});
+test.use({reducedMotion: 'reduce'});
 
 test('no screen has a serious axe-core finding or a target under 44 points', async ({
   app,

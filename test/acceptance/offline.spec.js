@@ -10,8 +10,9 @@ test('a survey and its export make no network request', async ({
   baseURL,
 }) => {
   const requestedUrls = [];
-  context.on('request', request => requestedUrls.push(new URL(request.url())));
-  page.on('websocket', socket => requestedUrls.push(new URL(socket.url())));
+  const recordUrl = source => requestedUrls.push(new URL(source.url()));
+  context.on('request', recordUrl);
+  page.on('websocket', recordUrl);
 
   await app.reload();
   await app.loadSampleProjects();
@@ -24,6 +25,8 @@ test('a survey and its export make no network request', async ({
   await app.tap('ZIP');
   await app.tap('Share ZIP');
   await app.completeShare();
+  context.off('request', recordUrl);
+  page.off('websocket', recordUrl);
 
   const networkUrls = requestedUrls.filter(
     ({protocol}) => protocol !== 'blob:',

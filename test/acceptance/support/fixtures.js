@@ -25,15 +25,51 @@ function createShareSheetDriver(page) {
   };
 }
 
+/** Returns `page` to the state of a new one, apart from its caches. */
+async function resetPage(page, origin) {
+  await page.context().setOffline(false);
+  // The app saves its database when it unloads, so this precedes the clearing.
+  await page.goto('about:blank');
+  await page.mouse.move(0, 0);
+  const session = await page.context().newCDPSession(page);
+  await session.send('Storage.clearDataForOrigin', {
+    origin,
+    storageTypes: 'indexeddb,local_storage',
+  });
+  await session.detach();
+}
+
 /** Each test starts in an empty app and fails on any uncaught page error. */
 export const test = baseTest.extend({
+  // A new page would compile the app again, which takes half of a short test.
+  workerPage: [
+    async ({browser}, use, {project}) => {
+      const {baseURL, locale, timezoneId} = project.use;
+      const context = await browser.newContext({baseURL, locale, timezoneId});
+      await use(await context.newPage());
+      await context.close();
+    },
+    {scope: 'worker'},
+  ],
+
+  context: ({workerPage}, use) => use(workerPage.context()),
+
+  async page({workerPage, baseURL, viewport, colorScheme, reducedMotion}, use) {
+    await resetPage(workerPage, baseURL);
+    await workerPage.setViewportSize(viewport);
+    await workerPage.emulateMedia({colorScheme, reducedMotion});
+    await use(workerPage);
+  },
+
   app: [
     async ({page}, use) => {
       const pageErrors = [];
-      page.on('pageerror', error => pageErrors.push(error.stack));
+      const recordError = error => pageErrors.push(error.stack);
+      page.on('pageerror', recordError);
       const app = {...createAppDriver(page), ...createShareSheetDriver(page)};
       await app.open();
       await use(app);
+      page.off('pageerror', recordError);
       expect(pageErrors).toEqual([]);
     },
     {auto: true},
