@@ -2,7 +2,15 @@
 const UI_LAYERS = ['common', 'components', 'hooks', 'navigation'];
 const FEATURE_LAYERS = ['exports', 'imports', 'sync'];
 const FORBIDDEN_LAYERS = {
-  domain: [...UI_LAYERS, ...FEATURE_LAYERS, 'store', 'localization', 'theme'],
+  domain: [
+    ...UI_LAYERS,
+    ...FEATURE_LAYERS,
+    'jobs',
+    'store',
+    'localization',
+    'theme',
+  ],
+  jobs: [...UI_LAYERS, ...FEATURE_LAYERS, 'store'],
   store: [...UI_LAYERS, ...FEATURE_LAYERS],
   exports: UI_LAYERS,
   imports: UI_LAYERS,
@@ -10,7 +18,7 @@ const FORBIDDEN_LAYERS = {
   common: ['components'],
   hooks: ['components'],
 };
-const LAYERS_WITHOUT_REACT = ['domain', 'store', ...FEATURE_LAYERS];
+const LAYERS_WITHOUT_REACT = ['domain', 'jobs', 'store', ...FEATURE_LAYERS];
 
 const NATIVE_ONLY_PACKAGES = [
   '@bam.tech/react-native-image-resizer',
@@ -58,10 +66,20 @@ const developmentPattern = {
   message: 'The app must not import development code.',
 };
 
+const translationHookPath = {
+  name: 'react-i18next',
+  importNames: ['useTranslation'],
+  message: 'Use hooks/useTranslation, which shares one subscription.',
+};
+
 // A leading slash anchors a pattern, so it matches the alias only.
 const toLayerPatterns = layer => [`/${layer}/*`, `../**/${layer}/*`];
 
-function restrictImports({layers = [], isReactForbidden = false} = {}) {
+function restrictImports({
+  layers = [],
+  isReactForbidden = false,
+  isTranslationHookAllowed = false,
+} = {}) {
   const patterns = [
     developmentPattern,
     {
@@ -87,8 +105,12 @@ function restrictImports({layers = [], isReactForbidden = false} = {}) {
       importNames: ['Alert', 'Vibration'],
       message: 'Use the dialog component or the haptics service.',
     },
+    !isTranslationHookAllowed && translationHookPath,
   ];
-  return ['error', {paths, patterns: patterns.filter(Boolean)}];
+  return [
+    'error',
+    {paths: paths.filter(Boolean), patterns: patterns.filter(Boolean)},
+  ];
 }
 
 module.exports = {
@@ -160,10 +182,21 @@ module.exports = {
       },
     })),
     {
+      files: ['src/components/Startup/TranslationProvider.js'],
+      rules: {
+        'no-restricted-imports': restrictImports({
+          isTranslationHookAllowed: true,
+        }),
+      },
+    },
+    {
       files: ['index.js', 'src/services/**'],
       excludedFiles: 'dev/**',
       rules: {
-        'no-restricted-imports': ['error', {patterns: [developmentPattern]}],
+        'no-restricted-imports': [
+          'error',
+          {paths: [translationHookPath], patterns: [developmentPattern]},
+        ],
       },
     },
   ],

@@ -1,4 +1,8 @@
 const BINDABLE_TYPES = ['string', 'number', 'boolean'];
+const READ_STATEMENT = /^\s*(SELECT\b|WITH\b|PRAGMA \w+$)/i;
+// Without the exclusive lock, each statement probes sql.js's emulated file system.
+const CONNECTION_PRAGMAS =
+  'PRAGMA foreign_keys = ON; PRAGMA locking_mode = EXCLUSIVE';
 
 function assertBindable(params, sql) {
   params.forEach((value, index) => {
@@ -25,9 +29,16 @@ function runStatement(connection, sql, params = []) {
   try {
     assertSingleStatement(statement, sql);
     statement.bind(params);
+    // getAsObject would decode the column names again for each row.
+    const columns = statement.getColumnNames();
     const rows = [];
     while (statement.step()) {
-      rows.push(statement.getAsObject());
+      const values = statement.get();
+      rows.push(
+        Object.fromEntries(
+          columns.map((column, index) => [column, values[index]]),
+        ),
+      );
     }
     return rows;
   } finally {
@@ -58,7 +69,7 @@ export function createFakeDatabase({loadSqlJs, disk, initialBytes, onWrite}) {
     const {Database} = await loadSqlJs();
     // sql.js takes ownership of the array that it is given.
     connection = new Database(initialBytes && new Uint8Array(initialBytes));
-    connection.run('PRAGMA foreign_keys = ON');
+    connection.run(CONNECTION_PRAGMAS);
   }
 
   // On a full disk SQLite itself decides which statements are writes.
@@ -88,7 +99,7 @@ export function createFakeDatabase({loadSqlJs, disk, initialBytes, onWrite}) {
 
     async query(sql, params) {
       const rows = runOnDisk(() => runStatement(connection, sql, params));
-      if (!/^\s*(SELECT|WITH)\b/i.test(sql)) {
+      if (!READ_STATEMENT.test(sql)) {
         onWrite?.();
       }
       return rows;
@@ -106,7 +117,7 @@ export function createFakeDatabase({loadSqlJs, disk, initialBytes, onWrite}) {
       }
       const bytes = connection.export();
       // export() reopens the connection, which resets its pragmas.
-      connection.run('PRAGMA foreign_keys = ON');
+      connection.run(CONNECTION_PRAGMAS);
       return bytes;
     },
   };

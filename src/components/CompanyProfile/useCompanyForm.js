@@ -1,5 +1,4 @@
 import {zodResolver} from '@hookform/resolvers/zod';
-import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {showToast} from 'common/Toast/showToast';
@@ -16,7 +15,6 @@ const resolver = zodResolver(companyProfileSchema);
 export function useCompanyForm() {
   const {t} = useTranslation();
   const store = useStore();
-  const navigation = useNavigation();
   const settings = useSettings();
   const logo = useLogoDraft(settings.logoPath);
   const [saveError, setSaveError] = useState(null);
@@ -29,7 +27,7 @@ export function useCompanyForm() {
       contactDetails: settings.contactDetails ?? '',
     },
   });
-  const allowLeave = useDiscardGuard(formState.isDirty || logo.isDirty);
+  const leaveScreen = useDiscardGuard(formState.isDirty || logo.isDirty);
 
   async function saveProfile(values) {
     setSaveError(null);
@@ -40,8 +38,7 @@ export function useCompanyForm() {
       return;
     }
     showToast(t('companyProfile.saved'));
-    allowLeave();
-    navigation.goBack();
+    leaveScreen();
   }
 
   return {

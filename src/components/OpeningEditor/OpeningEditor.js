@@ -1,6 +1,5 @@
-import {Header} from 'common/Header/Header';
-import {QueryState} from 'common/QueryState/QueryState';
-import {Screen} from 'common/Screen/Screen';
+import {FirstFrame} from 'common/FirstFrame/FirstFrame';
+import {QueryScreen} from 'common/QueryState/QueryScreen';
 import {useStoreQuery} from 'hooks/useStoreQuery';
 import {useTranslation} from 'hooks/useTranslation';
 import {getProject} from 'store/projects/queries';
@@ -14,21 +13,20 @@ export function OpeningEditor({route}) {
 
   if (!projectQuery.data || !draftQuery.data) {
     return (
-      <Screen>
-        <Header />
-        <QueryState
-          query={projectQuery.data ? draftQuery : projectQuery}
-          notFoundTitle={t('opening.notFound')}
-        />
-      </Screen>
+      <QueryScreen
+        query={projectQuery.data ? draftQuery : projectQuery}
+        notFoundTitle={t('opening.notFound')}
+      />
     );
   }
   return (
-    <OpeningForm
-      key={draftQuery.data.opening.id}
-      project={projectQuery.data}
-      draft={draftQuery.data}
-      onLoadOpening={draftQuery.loadOpening}
-    />
+    <FirstFrame>
+      <OpeningForm
+        key={draftQuery.data.opening.id}
+        project={projectQuery.data}
+        draft={draftQuery.data}
+        onLoadOpening={draftQuery.loadOpening}
+      />
+    </FirstFrame>
   );
 }

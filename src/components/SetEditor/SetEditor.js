@@ -1,6 +1,5 @@
-import {Header} from 'common/Header/Header';
-import {QueryState} from 'common/QueryState/QueryState';
-import {Screen} from 'common/Screen/Screen';
+import {FirstFrame} from 'common/FirstFrame/FirstFrame';
+import {QueryScreen} from 'common/QueryState/QueryScreen';
 import {isReadOnly} from 'domain/statusTransitions';
 import {useStoreQuery} from 'hooks/useStoreQuery';
 import {useTranslation} from 'hooks/useTranslation';
@@ -18,21 +17,20 @@ export function SetEditor({route}) {
 
   if (!overview || (isReadOnly(overview.project) && !hasSet)) {
     return (
-      <Screen>
-        <Header />
-        <QueryState
-          query={query}
-          notFoundTitle={overview ? t('setEditor.noSet') : undefined}
-          notFoundMessage={overview ? t('errors.projectClosed') : undefined}
-        />
-      </Screen>
+      <QueryScreen
+        query={query}
+        notFoundTitle={overview ? t('setEditor.noSet') : undefined}
+        notFoundMessage={overview ? t('errors.projectClosed') : undefined}
+      />
     );
   }
   return (
-    <SetForm
-      project={overview.project}
-      openings={overview.openings}
-      initialOpeningId={openingId}
-    />
+    <FirstFrame>
+      <SetForm
+        project={overview.project}
+        openings={overview.openings}
+        initialOpeningId={openingId}
+      />
+    </FirstFrame>
   );
 }

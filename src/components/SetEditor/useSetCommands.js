@@ -1,7 +1,7 @@
-import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
+import {useFormState} from 'react-hook-form';
 import {useConfirm} from 'common/Confirm/useConfirm';
-import {useReadingState} from 'common/ReadingInput/useReadingController';
+import {useHasPendingText} from 'common/ReadingInput/useReadingController';
 import {showToast} from 'common/Toast/showToast';
 import {useDiscardGuard} from 'hooks/useDiscardGuard';
 import {useStore} from 'hooks/useStore';
@@ -13,23 +13,19 @@ import {createNewOpening} from './setDraft';
 export function useSetCommands({form, editor, projectId, openings, storedSet}) {
   const {t} = useTranslation();
   const store = useStore();
-  const navigation = useNavigation();
   const confirm = useConfirm();
   const [saveError, setSaveError] = useState(null);
   const {controller} = editor;
-  const hasPendingText = useReadingState(
-    controller,
-    () => controller.getPending() !== null,
-  );
-  const allowLeave = useDiscardGuard(form.formState.isDirty || hasPendingText);
+  const hasPendingText = useHasPendingText(controller);
+  const {isDirty} = useFormState({control: form.control});
+  const leaveScreen = useDiscardGuard(isDirty || hasPendingText);
 
   // Sync may have deleted an opening since the form was filled.
   const findOpeningId = id =>
     openings.find(opening => opening.id === id)?.id ?? null;
 
-  function leaveScreen(message) {
-    allowLeave();
-    navigation.goBack();
+  function leaveWithToast(message) {
+    leaveScreen();
     showToast(message);
   }
 
@@ -45,7 +41,7 @@ export function useSetCommands({form, editor, projectId, openings, storedSet}) {
         loadedSet: storedSet,
         values,
       });
-      leaveScreen(t('setEditor.saved'));
+      leaveWithToast(t('setEditor.saved'));
     } catch (error) {
       setSaveError(error);
     }
@@ -67,7 +63,7 @@ export function useSetCommands({form, editor, projectId, openings, storedSet}) {
     });
     if (isConfirmed) {
       await deleteWindowSet(store, storedSet.openingId);
-      leaveScreen(t('setEditor.deleted'));
+      leaveWithToast(t('setEditor.deleted'));
     }
   }
 

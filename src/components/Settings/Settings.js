@@ -1,4 +1,5 @@
 import {useEffect} from 'react';
+import {AfterFirstFrame, FirstFrame} from 'common/FirstFrame/FirstFrame';
 import {Header} from 'common/Header/Header';
 import {ReadingDock} from 'common/ReadingInput/ReadingDock';
 import {ReadingScrollView} from 'common/ReadingInput/ReadingScrollView';
@@ -35,9 +36,13 @@ export function Settings({navigation}) {
           getLabel={getLabel}
           onChange={changeValues}
         />
-        <SharingSection />
-        <DataSection />
-        <AboutSection />
+        <FirstFrame>
+          <AfterFirstFrame>
+            <SharingSection />
+            <DataSection />
+            <AboutSection />
+          </AfterFirstFrame>
+        </FirstFrame>
       </ReadingScrollView>
       <ReadingDock controller={controller} />
     </Screen>

@@ -1,30 +1,24 @@
-import {zodResolver} from '@hookform/resolvers/zod';
 import {dequal} from 'dequal';
 import {useEffect, useMemo, useRef, useState} from 'react';
-import {useForm} from 'react-hook-form';
 import {showErrorToast} from 'common/Toast/showToast';
 import {openingSchema} from 'domain/schemas';
+import {useIsMountedRef} from 'hooks/useIsMountedRef';
 import {useStore} from 'hooks/useStore';
 import {createOpeningWriter} from './createOpeningWriter';
 
 const FIELD_NAMES = Object.keys(openingSchema.shape);
 
 /**
- * The editor's form. `actions` is stable: it changes values, which are stored at
- * once. Changes from elsewhere, as by sync, reach each field that is not in use.
+ * Connects `form` to the store. `actions` is stable: it changes values, which are
+ * stored at once. Changes from elsewhere, as by sync, reach each field not in use.
  */
-export function useOpeningForm(draft) {
+export function useOpeningActions(form, draft) {
   const store = useStore();
-  const form = useForm({
-    defaultValues: draft.opening,
-    resolver: zodResolver(openingSchema),
-    mode: 'onChange',
-  });
   const [writer] = useState(() => createOpeningWriter(store, draft));
   const [saveError, setSaveError] = useState(null);
   const [isDeleted, setIsDeleted] = useState(false);
   const focusedTextFieldRef = useRef(null);
-  const isMountedRef = useRef(false);
+  const isMountedRef = useIsMountedRef();
   const {getValues, setValue} = form;
 
   const actions = useMemo(() => {
@@ -67,7 +61,7 @@ export function useOpeningForm(draft) {
         focusedTextFieldRef.current = name;
       },
     };
-  }, [writer, getValues, setValue]);
+  }, [writer, getValues, setValue, isMountedRef]);
 
   useEffect(() => {
     function applyStoredValues(opening) {
@@ -80,8 +74,7 @@ export function useOpeningForm(draft) {
       }
     }
 
-    isMountedRef.current = true;
-    const unsubscribe = store.subscribe(changes => {
+    return store.subscribe(changes => {
       const change = changes.findLast(
         ({type, id}) => type === 'opening' && id === draft.opening.id,
       );
@@ -92,11 +85,7 @@ export function useOpeningForm(draft) {
         setIsDeleted(!change.data);
       }
     });
-    return () => {
-      isMountedRef.current = false;
-      unsubscribe();
-    };
   }, [store, writer, draft.opening.id, getValues, setValue]);
 
-  return {form, actions, saveError, isDeleted};
+  return {actions, saveError, isDeleted};
 }
