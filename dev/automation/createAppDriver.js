@@ -75,9 +75,6 @@ function createAppDriver(page) {
     setSafeAreaInsets: insets => callControl('setSafeAreaInsets', insets),
     pressBackButton: () => callControl('pressBackButton'),
 
-    getVibrations: () =>
-      page.evaluate(() => window.mullion.services.haptics.vibrations),
-
     listFilePaths: () =>
       page.evaluate(() => {
         const {fileSystem} = window.mullion.services;
