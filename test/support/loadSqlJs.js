@@ -2,7 +2,7 @@ import initSqlJs from 'sql.js';
 
 /**
  * Resolves sql.js with connections that write no journal file and keep their
- * lock. Both go through an emulated file system, which triples a query's time.
+ * lock, because each call to its emulated file system is slow.
  */
 export async function loadSqlJs() {
   const {Database} = await initSqlJs();

@@ -41,7 +41,7 @@ async function resetPage(page, origin) {
 
 /** Each test starts in an empty app and fails on any uncaught page error. */
 export const test = baseTest.extend({
-  // A new page would compile the app again, which takes half of a short test.
+  // A new page would compile the app again, which takes about a second.
   workerPage: [
     async ({browser}, use, {project}) => {
       const {baseURL, locale, timezoneId} = project.use;
