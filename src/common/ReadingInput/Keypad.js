@@ -1,6 +1,5 @@
 import {memo} from 'react';
 import {View} from 'react-native';
-import {AfterFirstFrame} from 'common/FirstFrame/FirstFrame';
 import {useIsTablet} from 'hooks/useIsTablet';
 import {useTranslation} from 'hooks/useTranslation';
 import {getDecimalSeparator} from 'localization/formatLength';
@@ -39,34 +38,29 @@ export const Keypad = memo(function Keypad({controller, hasDecimalKey}) {
       role="group"
       aria-label={t('readingInput.keypad')}
       style={[styles.keypad, isTablet && styles.tabletKeypad]}>
-      <AfterFirstFrame>
-        <View style={styles.digitBlock}>
-          <View style={styles.keyRow}>{renderDigits('123')}</View>
-          <View style={styles.keyRow}>{renderDigits('456')}</View>
-          <View style={styles.keyRow}>{renderDigits('789')}</View>
-          <View style={styles.keyRow}>
-            {renderCharacter(
-              getDecimalSeparator(i18n.language),
-              !hasDecimalKey,
-            )}
-            {renderCharacter('0')}
-            {renderAction('hideKeypad', 'chevron-down', controller.hideKeypad)}
-          </View>
+      <View style={styles.digitBlock}>
+        <View style={styles.keyRow}>{renderDigits('123')}</View>
+        <View style={styles.keyRow}>{renderDigits('456')}</View>
+        <View style={styles.keyRow}>{renderDigits('789')}</View>
+        <View style={styles.keyRow}>
+          {renderCharacter(getDecimalSeparator(i18n.language), !hasDecimalKey)}
+          {renderCharacter('0')}
+          {renderAction('hideKeypad', 'chevron-down', controller.hideKeypad)}
+        </View>
+      </View>
+      <View style={styles.keyColumn}>
+        <View style={styles.keyColumn}>
+          {renderAction('backspace', 'delete', controller.pressBackspace)}
+          {renderAction('previous', 'arrow-left', controller.pressPrevious)}
         </View>
         <View style={styles.keyColumn}>
-          <View style={styles.keyColumn}>
-            {renderAction('backspace', 'delete', controller.pressBackspace)}
-            {renderAction('previous', 'arrow-left', controller.pressPrevious)}
-          </View>
-          <View style={styles.keyColumn}>
-            <KeypadKey
-              variant="nextKey"
-              label={t('readingInput.next')}
-              onPress={controller.pressNext}
-            />
-          </View>
+          <KeypadKey
+            variant="nextKey"
+            label={t('readingInput.next')}
+            onPress={controller.pressNext}
+          />
         </View>
-      </AfterFirstFrame>
+      </View>
     </View>
   );
 });

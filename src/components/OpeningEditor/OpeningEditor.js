@@ -1,4 +1,3 @@
-import {FirstFrame} from 'common/FirstFrame/FirstFrame';
 import {QueryScreen} from 'common/QueryState/QueryScreen';
 import {useStoreQuery} from 'hooks/useStoreQuery';
 import {useTranslation} from 'hooks/useTranslation';
@@ -20,13 +19,11 @@ export function OpeningEditor({route}) {
     );
   }
   return (
-    <FirstFrame>
-      <OpeningForm
-        key={draftQuery.data.opening.id}
-        project={projectQuery.data}
-        draft={draftQuery.data}
-        onLoadOpening={draftQuery.loadOpening}
-      />
-    </FirstFrame>
+    <OpeningForm
+      key={draftQuery.data.opening.id}
+      project={projectQuery.data}
+      draft={draftQuery.data}
+      onLoadOpening={draftQuery.loadOpening}
+    />
   );
 }
