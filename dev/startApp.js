@@ -39,5 +39,7 @@ export async function startApp(container, parameters) {
 
   mountApp();
   window.mullion = createControls({services, storage, mountApp, unmountApp});
+  // The panel's buttons query the database.
+  await services.database.open();
   notifyPanel('ready', window.mullion);
 }

@@ -1,8 +1,9 @@
 const BINDABLE_TYPES = ['string', 'number', 'boolean'];
 const READ_STATEMENT = /^\s*(SELECT\b|WITH\b|PRAGMA \w+$)/i;
-// Without the exclusive lock, each statement probes sql.js's emulated file system.
+// A journal file and a lock for each statement would go through sql.js's
+// emulated file system, which triples a query's time.
 const CONNECTION_PRAGMAS =
-  'PRAGMA foreign_keys = ON; PRAGMA locking_mode = EXCLUSIVE';
+  'PRAGMA foreign_keys = ON; PRAGMA journal_mode = MEMORY; PRAGMA locking_mode = EXCLUSIVE';
 
 function assertBindable(params, sql) {
   params.forEach((value, index) => {

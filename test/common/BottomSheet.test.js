@@ -1,4 +1,10 @@
-import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  screen,
+  waitFor,
+  waitForElementToBeRemoved,
+} from '@testing-library/react-native';
 import {useState} from 'react';
 import {BackHandler, Platform} from 'react-native';
 import {
@@ -59,10 +65,8 @@ test('unmounts its content after Close', async () => {
 
   pressButton('Close');
 
-  await waitFor(() =>
-    expect(
-      screen.queryByText('Share', {includeHiddenElements: true}),
-    ).toBeNull(),
+  await waitForElementToBeRemoved(() =>
+    screen.getByText('Share', {includeHiddenElements: true}),
   );
 });
 

@@ -1,3 +1,4 @@
+import initSqlJs from 'sql.js';
 import {createFakeClock} from '../../dev/fakes/createFakeClock';
 import {createFakeDatabase} from '../../dev/fakes/createFakeDatabase';
 import {createFakeDisk} from '../../dev/fakes/createFakeDisk';
@@ -8,7 +9,6 @@ import {createFakeLocale} from '../../dev/fakes/createFakeLocale';
 import {createFakePermissions} from '../../dev/fakes/createFakePermissions';
 import {createFakePreferences} from '../../dev/fakes/createFakePreferences';
 import {createFakeSyncStore} from '../../dev/fakes/sync/createFakeSyncStore';
-import {loadSqlJs} from './loadSqlJs';
 import {
   createTestDocumentPicker,
   createTestDocumentViewer,
@@ -43,7 +43,7 @@ export function createTestServices({
     fileSystem,
     permissions,
     database: createFakeDatabase({
-      loadSqlJs,
+      loadSqlJs: initSqlJs,
       disk,
       initialBytes: databaseBytes,
     }),
@@ -67,7 +67,7 @@ export function restartServices(services) {
   return {
     ...services,
     database: createFakeDatabase({
-      loadSqlJs,
+      loadSqlJs: initSqlJs,
       disk: services.disk,
       initialBytes: services.database.exportBytes(),
     }),

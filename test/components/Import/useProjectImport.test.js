@@ -15,7 +15,7 @@ import {pressControl} from '../../support/userActions';
 const listNames = async store =>
   (await listProjects(store)).map(({name}) => name).sort();
 const waitForClose = () =>
-  waitFor(() => expect(screen.queryByText('picked.zip')).toBeNull());
+  waitFor(() => expect(screen.queryAllByText('picked.zip').length).toBe(0));
 
 async function startImport(content, services) {
   const app = await renderWithProviders(<BackupRows />, {services});

@@ -1,4 +1,4 @@
-import {act, screen, waitFor} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {State} from 'react-native-gesture-handler';
 import {
   fireGestureHandler,
@@ -13,6 +13,7 @@ import {
 } from '../../support/projectScreens';
 
 const queryDeleteButton = () => screen.queryByRole('button', {name: 'Delete'});
+const finishSlide = () => act(async () => jest.advanceTimersByTime(250));
 
 async function swipeCard({translationX, velocityX = 0}) {
   const result = await renderProjectRoute(ROUTES.ProjectList);
@@ -24,7 +25,7 @@ async function swipeCard({translationX, velocityX = 0}) {
       {state: State.END, translationX, velocityX},
     ]);
   });
-  await act(() => jest.advanceTimersByTimeAsync(500));
+  await finishSlide();
   return result;
 }
 
@@ -45,8 +46,9 @@ test('a press on a swiped card closes it and opens no project', async () => {
   const {navigation} = await swipeCard({translationX: -140});
 
   await pressElement(screen.getByTestId('project-card'));
+  await finishSlide();
 
-  await waitFor(() => expect(queryDeleteButton()).toBeNull());
+  expect(queryDeleteButton()).toBeNull();
   expect(navigation.getCurrentRoute().name).toBe(ROUTES.ProjectList);
 });
 
