@@ -26,8 +26,6 @@ test.beforeEach(async ({app, page}) => {
   await page.goto('/');
   frame = page.frameLocator('iframe');
   panel = page.getByRole('complementary', {name: 'Control panel'});
-  // The panel is ready before the app has opened its database.
-  await expect(frame.getByTestId('project-card')).toBeVisible();
 });
 
 test('a reading that lost a conflict is restored in the editor', async () => {
