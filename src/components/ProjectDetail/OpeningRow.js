@@ -68,7 +68,7 @@ export const OpeningRow = memo(function OpeningRow({
               onOpenMenu={() => onOpenMenu(opening.id)}
               onDragStart={onDragStart}
             />
-          </AfterFirstFrame>{' '}
+          </AfterFirstFrame>
         </View>
       )}
     </View>

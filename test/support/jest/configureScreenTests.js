@@ -1,7 +1,26 @@
-import {cleanupAsync, configure} from '@testing-library/react-native/pure';
+import {
+  cleanupAsync,
+  configure,
+  screen,
+} from '@testing-library/react-native/pure';
 
 // With a cold cache, the first render compiles the libraries that it uses.
 configure({asyncUtilTimeout: 60_000});
+
+function listStringsInViews(node) {
+  return (node.children ?? []).flatMap(child => {
+    if (typeof child !== 'string') {
+      return listStringsInViews(child);
+    }
+    return node.type === 'View' ? [child] : [];
+  });
+}
+
+// A phone rejects a string outside Text, and the test renderer does not.
+afterEach(() => {
+  const tree = screen.isDetached ? null : screen.toJSON();
+  expect([tree ?? []].flat().flatMap(listStringsInViews)).toEqual([]);
+});
 
 // The library's own clean-up first yields to the event loop, where the timers of
 // lists and animations would update the mounted tree outside act().
